@@ -1,0 +1,50 @@
+import { IANAZone } from 'luxon';
+import {
+  DAY,
+  dateOfDay,
+  dayNumber,
+  MINUTE,
+  wrap,
+  type Instant,
+  type IsoDate,
+} from './calendar';
+
+/** When and where the device is. */
+export interface Moment {
+  now: Instant;
+  zone: string;
+  /** For each zone, a time when the device was still there. */
+  seenIn?: Record<string, Instant>;
+}
+
+export const isZone = (zone: string) => IANAZone.create(zone).isValid;
+
+const offsetAt = (instant: Instant, zone: string) =>
+  IANAZone.create(zone).offset(instant) * MINUTE;
+
+/**
+ * The instant when clocks in `zone` show `minutes` past the midnight of `date`.
+ * A repeated time is its first occurrence; a skipped one moves forward by the gap.
+ */
+export function instantOf(
+  date: IsoDate,
+  minutes: number,
+  zone: string,
+): Instant {
+  const wall = dayNumber(date) * DAY + minutes * MINUTE;
+  const before = offsetAt(wall - DAY, zone);
+  if (offsetAt(wall - before, zone) === before) return wall - before;
+  const after = offsetAt(wall + DAY, zone);
+  return offsetAt(wall - after, zone) === after ? wall - after : wall - before;
+}
+
+/** What a calendar and a clock in `zone` show at `instant`. */
+export function wallClock(instant: Instant, zone: string) {
+  const wall = instant + offsetAt(instant, zone);
+  return {
+    date: dateOfDay(Math.floor(wall / DAY)),
+    minutes: Math.floor(wrap(wall, DAY) / MINUTE),
+  };
+}
+
+export const todayAt = ({ now, zone }: Moment) => wallClock(now, zone).date;
