@@ -1,0 +1,2 @@
+export { readCalendar } from './read';
+export { writeCalendar } from './write';

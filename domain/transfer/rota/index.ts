@@ -1,0 +1,69 @@
+import type { IsoDate } from '../../calendar';
+import type { Locale } from '../../format';
+import { Refusal } from '../../refusal';
+import { MAX_PASTE_CHARACTERS, type Reading } from '../reading';
+import { checkShiftCount, note } from './findings';
+import { dateInOtherOrder, deviceDayFirst, isUnpadded } from './habits';
+import { layOut } from './layout';
+import { outcomeOf, type Outcome } from './outcome';
+import { withoutTeamRows } from './people';
+import type { Context } from './shifts';
+import { has } from './tokens';
+
+/** "Wed off" takes Wednesday out of "Mon-Fri 9-5". */
+function shiftsOf(outcomes: Outcome[]) {
+  const off = new Set(outcomes.flatMap(({ daysOff }) => daysOff));
+  return outcomes.flatMap(({ entry, shifts }) =>
+    has(entry.days, 'to')
+      ? shifts.filter(({ date }) => !off.has(date))
+      : shifts,
+  );
+}
+
+/** Reads the shifts in a pasted message or spreadsheet. */
+export function readRota(
+  text: string,
+  today: IsoDate,
+  locale: Locale,
+): Reading {
+  if (text.length > MAX_PASTE_CHARACTERS) {
+    throw new Refusal(
+      `That text is over ${MAX_PASTE_CHARACTERS.toLocaleString('en-GB')} characters, the most that one import can take. Paste it in parts.`,
+    );
+  }
+  const entries = layOut(text);
+  const tokens = entries.flatMap(({ week = [], days, details }) => [
+    ...week,
+    ...days,
+    ...details,
+  ]);
+  const usual = deviceDayFirst(locale);
+  const oddDate = dateInOtherOrder(tokens, usual);
+  const dayFirst = oddDate ? !usual : usual;
+  const context: Context = {
+    today,
+    locale,
+    dayFirst,
+    unpadded: isUnpadded(tokens),
+  };
+
+  let count = 0;
+  const outcomes = withoutTeamRows(
+    entries.map((entry) => {
+      const outcome = outcomeOf(entry, context);
+      checkShiftCount((count += outcome.shifts.length));
+      return outcome;
+    }),
+  );
+  const skipped = outcomes
+    .flatMap((outcome) => outcome.skipped)
+    .filter(
+      ({ source, reason }, at, all) =>
+        source !== all[at - 1]?.source || reason !== all[at - 1]?.reason,
+    );
+  if (oddDate) {
+    const reason = `This date has the ${dayFirst ? 'day' : 'month'} first, so every date was read that way.`;
+    skipped.unshift(note(oddDate, reason));
+  }
+  return { shifts: shiftsOf(outcomes), skipped, withdrawn: [] };
+}

@@ -1,0 +1,105 @@
+import type { IsoDate } from '../../calendar';
+import { formatDate } from '../../format';
+import type { FoundShift, SkippedItem } from '../reading';
+import { readDates } from './dates';
+import type { Entry } from './entries';
+import { note, problemFrom, quoted, Unreadable } from './findings';
+import { enterMonth, enterWeek } from './headings';
+import { isBareWeekday } from './phrases';
+import { shiftsOn, type Context } from './shifts';
+import { has, is, isTime, only, textOf } from './tokens';
+
+/** Marks that mean a day off only where no hours stand beside them. */
+const QUIET_OFF =
+  /^\W*(-|x|o|r|al|do|bh|rest|free|none|nil|closed|n\/?a|(bank|public) holiday)\W*$/i;
+const TITLE =
+  /\b(rota|roster|schedule|timesheet|report|printed|updated|exported|generated|sent)\b/i;
+
+/** What became of one entry. */
+export interface Outcome {
+  entry: Entry;
+  shifts: FoundShift[];
+  skipped: SkippedItem[];
+  daysOff: IsoDate[];
+}
+
+function whyNoDay({ details, week }: Entry, context: Context) {
+  if (enterMonth(details, context)) return 'A heading for the month.';
+  // The 2027 of a title is a year, and not 20:27.
+  if (
+    details.some((token) => isTime(token) && !/^ ?20[2-9]\d$/.test(token.text))
+  ) {
+    throw new Unreadable(
+      'No day was found for these hours. Add a weekday or a date.',
+    );
+  }
+  return week && context.week
+    ? `A heading for the week from ${formatDate(context.week, 'full', context.locale)}.`
+    : 'No day or hours here.';
+}
+
+function whyNoHours(entry: Entry, dates: IsoDate[], context: Context) {
+  const { days, details, source } = entry;
+  const [first] = only(days, 'day');
+  const [time] = only(details, 'clock', 'number', 'unused');
+  const isDated = first && !isBareWeekday(first.day);
+  if (
+    isDated &&
+    !time &&
+    has(days, 'to') &&
+    dates.length >= 5 &&
+    dates.length <= 7
+  ) {
+    enterWeek([first], context);
+    return 'A heading for the week.';
+  }
+  if (isDated && TITLE.test(source.slice(0, 200))) return 'A heading.';
+  throw new Unreadable(
+    time
+      ? `${quoted(textOf(days))} needs a start and a finish, such as 09:00-17:00, but has ${quoted(time.text)}.`
+      : `No hours were found for ${quoted(textOf(days))}. Add a start and a finish, such as 09:00-17:00.`,
+  );
+}
+
+function read(entry: Entry, context: Context): Partial<Outcome> {
+  const { source, days, details, week, remark } = entry;
+  const noted = (reason: string) => ({ skipped: [note(source, reason)] });
+  if (remark) return noted(remark);
+  if (week) enterWeek(week, context);
+  if (days.length === 0) return noted(whyNoDay(entry, context));
+
+  const dates = readDates(days, context);
+  const [snag] = only(details, 'zone', 'doubt', 'off');
+  const hasHours = has(details, 'range');
+  const marks = textOf(details);
+  const isOff =
+    has(details, 'off') || (marks.length < 40 && QUIET_OFF.test(marks));
+  if (isOff && !details.some(isTime) && !has(details, 'clock')) {
+    return {
+      ...noted(`Not working on ${quoted(textOf(days))}: a day off.`),
+      daysOff: dates,
+    };
+  }
+  if (is(snag, 'zone')) {
+    throw new Unreadable(
+      `${quoted(snag.text)} names a time zone. Give the hours in your own time, without it.`,
+    );
+  }
+  if (snag) {
+    throw new Unreadable(
+      `${quoted(snag.text)} leaves it unclear what is worked. Keep only the day and its hours.`,
+    );
+  }
+  return hasHours
+    ? shiftsOn(dates, entry, context)
+    : noted(whyNoHours(entry, dates, context));
+}
+
+export function outcomeOf(entry: Entry, context: Context): Outcome {
+  const nothing = { entry, shifts: [], skipped: [], daysOff: [] };
+  try {
+    return { ...nothing, ...read(entry, context) };
+  } catch (error) {
+    return { ...nothing, skipped: [problemFrom(entry.source, error)] };
+  }
+}
