@@ -1,5 +1,5 @@
 const RATE = 16_000;
-const PEAK = 0.89 * 0x7fff;
+const PEAK = 0.84 * 0x7fff;
 
 /** A partial's pitch as a multiple of the note's, and its level. */
 export type Timbre = [ratio: number, level: number][];
@@ -38,6 +38,25 @@ function addNote(mix: Float64Array, note: Note) {
   }
 }
 
+const peakOf = (samples: Float64Array) =>
+  samples.reduce((most, value) => Math.max(most, Math.abs(value)), 0);
+
+/** Holds down each strike, so that a bell can be nearly as loud as a held note. */
+function compress(mix: Float64Array) {
+  const reach = RATE / 100;
+  const around = (samples: Float64Array, index: number) =>
+    samples.subarray(Math.max(0, index - reach), index + reach);
+  const threshold = peakOf(mix) / 4;
+  const peaks = mix.map((_, index) =>
+    Math.max(threshold, peakOf(around(mix, index))),
+  );
+  return mix.map((value, index) => {
+    const near = around(peaks, index);
+    const level = near.reduce((sum, peak) => sum + peak) / near.length;
+    return value / level ** 0.7;
+  });
+}
+
 function wavHeader(dataBytes: number) {
   const header = Buffer.alloc(44);
   header.write('RIFF', 0);
@@ -55,11 +74,12 @@ function wavHeader(dataBytes: number) {
   return header;
 }
 
-/** The notes as a 16-bit mono WAV file that peaks 1 dB under full scale. */
+/** The notes as a 16-bit mono WAV file that peaks 1.5 dB under full scale. */
 export function renderWav(notes: Note[], seconds: number) {
-  const mix = new Float64Array(seconds * RATE);
-  notes.forEach((note) => addNote(mix, note));
-  const peak = mix.reduce((most, value) => Math.max(most, Math.abs(value)), 0);
+  const dry = new Float64Array(seconds * RATE);
+  notes.forEach((note) => addNote(dry, note));
+  const mix = compress(dry);
+  const peak = peakOf(mix);
   const data = Buffer.alloc(mix.length * 2);
   mix.forEach((value, index) =>
     data.writeInt16LE(Math.round((value / peak) * PEAK), index * 2),
