@@ -7,6 +7,15 @@ import { whenLoaded } from '../playback';
 /** Imported files as blobs, by sound ID. */
 export const importedFiles = createStore('kettletime-sounds', 'files');
 
+// expo-audio drops the promise of play(), which rejects for a sound that is
+// blocked or cut short. Both are handled from the player's state instead.
+window.addEventListener('unhandledrejection', (event) => {
+  const { reason } = event;
+  if (reason instanceof DOMException && reason.message.includes('play()')) {
+    event.preventDefault();
+  }
+});
+
 async function read(id: string) {
   const asset = builtInAsset(id);
   if (!asset) return get<Blob>(id, importedFiles);

@@ -10,14 +10,17 @@ const LOAD_LIMIT = 10 * SECOND;
 
 function open(source: string | number) {
   const player = createAudioPlayer(source);
+  let giveUp = () => {};
+  const timer = setTimeout(() => giveUp(), LOAD_LIMIT);
   const loaded = new Promise<void>((resolve, reject) => {
-    const giveUp = () => reject(new Error('The sound did not load.'));
-    const timer = setTimeout(giveUp, LOAD_LIMIT);
-    whenLoaded(player)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+    giveUp = () => reject(new Error('The sound did not load.'));
+    whenLoaded(player).then(resolve, reject);
+  }).finally(() => clearTimeout(timer));
+
   function close() {
+    giveUp();
+    // A released player throws when read, so no late update may reach it.
+    player.removeAllListeners('playbackStatusUpdate');
     player.pause();
     player.remove();
     player.release();
