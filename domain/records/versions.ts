@@ -49,6 +49,8 @@ export const tombstoneFor = (record: AnyRecord, now: Instant): Tombstone => ({
 export const repeatDayId = (repeatId: string, date: IsoDate) =>
   `${repeatId}_${date}`;
 
+export const repeatDateOf = ({ id }: Identity): IsoDate | undefined =>
+  /_(\d{4}-\d\d-\d\d)$/.exec(id)?.[1];
+
 /** A repeat would make a removed day again, so that day's tombstone stays for good. */
-export const tombstoneExpires = ({ id }: Identity) =>
-  !/_\d{4}-\d\d-\d\d$/.test(id);
+export const tombstoneExpires = (record: Identity) => !repeatDateOf(record);

@@ -87,7 +87,8 @@ export function timelineOf(shift: Shift, moment: Moment): Timeline {
   const saved = timelineIn(shift, shift.zone);
   if (shift.zone === moment.zone || saved.closed) return saved;
   const here = timelineIn(shift, moment.zone);
-  const overBeforeLeaving = saved.end <= (moment.seenIn?.[shift.zone] ?? 0);
+  const lastThere = Math.min(moment.seenIn?.[shift.zone] ?? 0, moment.now);
+  const overBeforeLeaving = saved.end <= lastThere;
   return overBeforeLeaving || here.end <= moment.now
     ? { ...saved, closed: true }
     : here;
