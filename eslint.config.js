@@ -37,7 +37,7 @@ const layer = (files, allowed, ...more) => ({
 });
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', '**/.expo', 'ios', 'android', 'test-results'] },
+  { ignores: ['**/dist', '**/.expo', 'ios', 'android', 'test-results', 'dev/public'] },
   expo,
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -11,6 +11,8 @@ export interface AlertService {
   /** What must stay running for an alert to ring, if anything. */
   needs?: 'tab' | 'app';
   getAccess(): Promise<AlertAccess>;
+  /** For a platform where access can change while the app is in front. */
+  onAccessChange?(handler: () => void): void;
   /** Settles when the person has answered. */
   requestPermission(): Promise<void>;
   /** Absent in a browser, whose settings a page can't open. */

@@ -7,5 +7,5 @@ export interface KeyValueStore {
   multiSet(pairs: [string, string][]): Promise<void>;
   multiRemove(keys: string[]): Promise<void>;
   /** Tells of writes by another tab that shares this storage. */
-  watch?(onChange: () => void): void;
+  watch?(onChange: (key?: string) => void): void;
 }

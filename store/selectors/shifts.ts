@@ -1,0 +1,115 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { MAX_PENDING_ALERTS } from '@/domain/alerts';
+import {
+  addDays,
+  isWithin,
+  monthOf,
+  monthsIn,
+  type DateRange,
+  type IsoDate,
+  type Month,
+} from '@/domain/calendar';
+import { isLive, type Repeat, type Shift } from '@/domain/records/schema';
+import { repeatDays } from '@/domain/repeats/days';
+import { timelineOf } from '@/domain/shift/timeline';
+import { todayAt, type Moment } from '@/domain/zones';
+import type { RootState } from '..';
+import type { Shelves } from '../slices/records';
+import {
+  findStored,
+  selectCleared,
+  selectMoment,
+  selectRepeats,
+} from './records';
+
+const REPEAT_HORIZON_DAYS = 730;
+
+/** All that decides which shifts there are. */
+export interface Rota {
+  shelves: Shelves;
+  repeats: Repeat[];
+  clearedThrough: number;
+  moment: Moment;
+}
+
+export const selectRota = createSelector(
+  (state: RootState) => state.records,
+  selectRepeats,
+  selectCleared,
+  selectMoment,
+  (shelves, repeats, cleared, moment): Rota => ({
+    shelves,
+    repeats,
+    // A clock that once ran fast must not clear days that are still to come.
+    clearedThrough: Math.min(cleared?.through ?? 0, moment.now),
+    moment,
+  }),
+);
+
+/** The earliest date whose shift could still be running, in any zone. */
+export const firstRecentDate = (moment: Moment) => addDays(todayAt(moment), -2);
+
+/** The month shelves from the month of `date` on. */
+export const monthsFrom = (shelves: string[], date: IsoDate) =>
+  shelves.filter((shelf) => /^\d/.test(shelf) && shelf >= monthOf(date));
+
+const storedIn = ({ shelves }: Rota, months: Month[]): Shift[] =>
+  months.flatMap(
+    (month) => shelves[month]?.filter((r) => isLive(r, 'shift')) ?? [],
+  );
+
+export const storedFrom = (rota: Rota, from: IsoDate) =>
+  storedIn(rota, monthsFrom(Object.keys(rota.shelves), from)).filter(
+    ({ date }) => date >= from,
+  );
+
+export function repeatedIn(rota: Rota, range: DateRange, limit?: number) {
+  const { shelves, repeats, clearedThrough, moment } = rota;
+  const find = (day: Shift) => findStored(shelves, day);
+  return repeats
+    .flatMap((repeat) => repeatDays(repeat, range, find, limit))
+    .filter(
+      (day) => !clearedThrough || timelineOf(day, moment).end > clearedThrough,
+    );
+}
+
+function byStart(a: Shift, b: Shift) {
+  if (a.date !== b.date) return a.date < b.date ? -1 : 1;
+  return a.startMinutes - b.startMinutes || (a.id < b.id ? -1 : 1);
+}
+
+/** Every shift that starts in `range`, in order. Its months must have been loaded. */
+export function timelinesIn(rota: Rota, range: DateRange) {
+  return storedIn(rota, monthsIn(range))
+    .filter(({ date }) => isWithin(date, range))
+    .concat(repeatedIn(rota, range))
+    .sort(byStart)
+    .map((shift) => timelineOf(shift, rota.moment));
+}
+
+/** The dates on which a shift that overlaps one in `range` could start. */
+export const around = ({ from, to }: DateRange): DateRange => ({
+  from: addDays(from, -1),
+  to: addDays(to, 1),
+});
+
+export const oneDay = (date: IsoDate): DateRange => ({ from: date, to: date });
+
+export const findTimeline = (
+  rota: Rota,
+  { id, date }: Pick<Shift, 'id' | 'date'>,
+) => timelinesIn(rota, oneDay(date)).find(({ shift }) => shift.id === id);
+
+/** Recent shifts, and as many coming ones as could have an alert; none cancelled. */
+export const selectUpcoming = createSelector(selectRota, (rota) => {
+  const from = firstRecentDate(rota.moment);
+  const tomorrow = addDays(todayAt(rota.moment), 1);
+  const horizon = { from, to: addDays(from, REPEAT_HORIZON_DAYS) };
+  let later = 0;
+  return storedFrom(rota, from)
+    .filter(({ status }) => status !== 'cancelled')
+    .concat(repeatedIn(rota, horizon, MAX_PENDING_ALERTS + 4))
+    .sort(byStart)
+    .filter(({ date }) => date <= tomorrow || ++later <= MAX_PENDING_ALERTS)
+    .map((shift) => timelineOf(shift, rota.moment));
+});
