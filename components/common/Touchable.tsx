@@ -1,0 +1,46 @@
+import type { KeyboardEvent, ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+  onPress(): unknown;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** Anything that can be pressed: large enough for a thumb, and it shows the press. */
+export function Touchable({ role = 'button', style, onPress, ...rest }: Props) {
+  // In a browser only a button answers the space bar by itself.
+  const keys = role !== 'button' && {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+  return (
+    <Pressable
+      {...rest}
+      {...(keys as object)}
+      role={role}
+      onPress={() => onPress()}
+      style={({ pressed, hovered }) => [
+        styles.target,
+        style,
+        hovered && styles.hovered,
+        (pressed || rest.disabled) && styles.dimmed,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: 44, minWidth: 44, justifyContent: 'center' },
+  hovered: { filter: 'contrast(1.06)' },
+  dimmed: { opacity: 0.55 },
+});
