@@ -7,6 +7,7 @@ import { LAST_DAY } from './zones';
 
 /** Some apps write "for ever" as a last date that is decades away. */
 const ENDLESS_AFTER_MONTHS = 240;
+export const YEARS_SEARCHED = 30;
 
 const midnight = (date: string) => dayNumber(date) * DAY;
 
@@ -58,9 +59,10 @@ export function occurrencesOf(
   const starts = [start.wall];
   const dropped: Wall[] = [];
   const horizon = today + 366 * DAY;
-  for (const wall of following(
-    until ? Math.max(until.wall + DAY, horizon) : LAST_DAY,
-  )) {
+  const limit = until
+    ? Math.max(until.wall + DAY, horizon)
+    : Math.max(today, start.wall) + YEARS_SEARCHED * 366 * DAY;
+  for (const wall of following(limit)) {
     const ended =
       starts.length >= (count ?? Infinity) ||
       (until && isPast(wall, until, start, context));

@@ -111,7 +111,7 @@ export function readCalendar(text: string, moment: Moment): Reading {
   for (const [uid, events] of families) {
     for (const part of readFamily(uid, events, context)) {
       checkShiftCount((count += part.shifts?.length ?? 0));
-      meter(20 * (part.withdrawn?.length ?? 0));
+      meter(5 * (part.withdrawn?.length ?? 0));
       parts.push(part);
     }
   }

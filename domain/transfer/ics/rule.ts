@@ -18,7 +18,7 @@ export interface Rule {
 /** Counts the work done on one file's repeats, and refuses past a limit. */
 export type Meter = (steps: number) => void;
 
-const MAX_STEPS = 1_500_000;
+const MAX_STEPS = 600_000;
 const MAX_INTERVAL = 366;
 
 /**
@@ -33,13 +33,13 @@ const FREQUENCIES: Record<
   DAILY: { adds: [], limits: ['BYDAY', 'BYMONTHDAY', 'BYMONTH'], cost: 1 },
   WEEKLY: { adds: ['BYDAY'], limits: ['BYMONTH'], cost: 7 },
   MONTHLY: {
-    adds: ['BYDAY', 'BYMONTHDAY', 'BYSETPOS'],
-    limits: ['BYMONTH'],
+    adds: ['BYDAY', 'BYMONTHDAY'],
+    limits: ['BYMONTH', 'BYSETPOS'],
     cost: 60,
   },
   YEARLY: {
-    adds: ['BYDAY', 'BYMONTHDAY', 'BYMONTH', 'BYSETPOS'],
-    limits: [],
+    adds: ['BYDAY', 'BYMONTHDAY', 'BYMONTH'],
+    limits: ['BYSETPOS'],
     cost: 30,
   },
 };
@@ -96,26 +96,53 @@ function frequencyOf({ freq, interval, parts }: Recur, start: Wall) {
   const nth = (parts.BYDAY ?? []).join();
   // ical.js misreads each of these, or never finishes with it.
   const beyondLibrary =
-    (parts.BYSETPOS && (!parts.BYDAY || parts.BYMONTHDAY)) ||
+    (parts.BYSETPOS && !parts.BYDAY === !parts.BYMONTHDAY) ||
     (parts.BYSETPOS && freq === 'YEARLY' && parts.BYMONTH?.length !== 1) ||
     (/\d/.test(nth) && ['DAILY', 'WEEKLY'].includes(freq)) ||
     (/5/.test(nth) && interval > 12) ||
-    /\d\d/.test(nth);
+    /\d\d|[6-9]/.test(nth) ||
+    (freq === 'YEARLY' &&
+      parts.BYMONTHDAY?.some((day) => day < 0 || !parts.BYMONTH));
   if (!known || beyondLibrary) throw unsupported();
   return frequency;
 }
 
-/** Also drops 30 February, which ical.js rolls over into March. */
-function allows({ freq, parts }: Recur, first: Time, time: Time) {
-  const yearly = freq === 'YEARLY' && !parts.BYDAY;
-  const months = parts.BYMONTH ?? (yearly ? [first.month] : [time.month]);
-  const days = parts.BYMONTHDAY ?? (yearly ? [first.day] : [time.day]);
+function matchesDay(parts: Recur['parts'], time: Time) {
   const fromEnd = time.day - ICAL.Time.daysInMonth(time.month, time.year) - 1;
   const weekday = () => ICAL.Recur.numericDayToIcalDay(time.dayOfWeek());
   return (
-    months.includes(time.month) &&
-    (days.includes(time.day) || days.includes(fromEnd)) &&
+    (parts.BYMONTHDAY?.some((day) => day === time.day || day === fromEnd) ??
+      true) &&
     (parts.BYDAY?.some((day) => day.endsWith(weekday())) ?? true)
+  );
+}
+
+/** Outlook writes "the last weekday", and "the 30th", as a place among a month's matches. */
+function hasPlace({ parts }: Recur, time: Time) {
+  if (!parts.BYSETPOS) return true;
+  const { year, month } = time;
+  const days = Array.from(
+    { length: ICAL.Time.daysInMonth(month, year) },
+    (_, at) => at + 1,
+  ).filter((day) =>
+    matchesDay(parts, ICAL.Time.fromData({ year, month, day })),
+  );
+  return parts.BYSETPOS.some(
+    (place) => days.at(place > 0 ? place - 1 : place) === time.day,
+  );
+}
+
+/** Also drops 29 February in other years, which ical.js rolls over into March. */
+function allows(recur: Recur, first: Time, time: Time) {
+  const { freq, parts } = recur;
+  const anniversary = freq === 'YEARLY' && !parts.BYDAY;
+  const wanted = anniversary
+    ? { BYMONTH: [first.month], BYMONTHDAY: [first.day], ...parts }
+    : parts;
+  return (
+    (wanted.BYMONTH?.includes(time.month) ?? true) &&
+    matchesDay(wanted, time) &&
+    hasPlace(recur, time)
   );
 }
 
@@ -137,10 +164,13 @@ export function* startsAfter(
   const first = midnight(start);
   const until = midnight(limit);
   const data = { freq, interval, wkst, until, ...Object.fromEntries(adding) };
+  // A fifth weekday takes ical.js several months of searching each time.
+  const step = 4 + cost * interval * (/5/.test(String(parts.BYDAY)) ? 4 : 1);
   try {
+    meter(step);
     const iterator = ICAL.Recur.fromData(data as RecurData).iterator(first);
     for (let time = iterator.next(); time; time = iterator.next()) {
-      meter(4 + cost * interval);
+      meter(step);
       const wall =
         Date.UTC(time.year, time.month - 1, time.day) + wrap(start, DAY);
       if (wall > start && allows(recur, first, time)) yield wall;

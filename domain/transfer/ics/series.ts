@@ -15,7 +15,7 @@ import {
 } from './event';
 import { textIn, type Component } from './file';
 import { idOf } from './ids';
-import { occurrencesOf } from './occurrences';
+import { occurrencesOf, YEARS_SEARCHED } from './occurrences';
 import { rulesIn } from './rule';
 import {
   dateOf,
@@ -148,7 +148,10 @@ export function readSeries(
         'It repeats without end, so only its next 12 months were read. Import the calendar again for later dates.',
       ),
     runs.some(({ barren }) => barren) &&
-      problem(source, 'Its repeat asks for dates that never come.'),
+      problem(
+        source,
+        `Its repeat asks for dates that don’t come within ${YEARS_SEARCHED} years.`,
+      ),
   ].flatMap((item) => (item ? [item] : []));
   return [
     { skipped, withdrawn },

@@ -37,7 +37,12 @@ function changesIn(observance: Component, meter: Meter) {
   const start = stampsIn(observance, 'dtstart')[0]?.wall ?? 0;
   const repeats = rulesIn(observance).flatMap(({ recur, until, count }) => {
     const limit = Math.min(until ? until.wall + DAY : Infinity, LAST_DAY);
-    return [...startsAfter(recur, start, limit, meter)].slice(
+    // Outlook starts its rules in 1601.
+    const first =
+      count || start > 0 || recur.interval > 1 || !recur.parts.BYDAY
+        ? start
+        : wrap(start, DAY);
+    return [...startsAfter(recur, first, limit, meter)].slice(
       0,
       count && count - 1,
     );

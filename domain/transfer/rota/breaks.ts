@@ -55,14 +55,18 @@ export function planBreaks(
     Array.from({ length: each.count ?? 1 }, () => each),
   );
   const timed = all.filter(({ at }) => at);
-  const untimed = all.filter(({ at }) => !at);
+  const untimed = all.filter(({ at, type }) => !at && type !== 'meal');
+  const meals = all.filter(({ at, type }) => !at && type === 'meal');
+  // Meals go in the middle, with the other breaks on either side.
+  const half = Math.ceil(untimed.length / 2);
+  const spread = [...untimed.slice(0, half), ...meals, ...untimed.slice(half)];
   const placed: Break[] = [];
   const skipped: SkippedItem[] = [];
 
-  [...timed, ...untimed].forEach((each, index) => {
+  [...timed, ...spread].forEach((each, index) => {
     const { text, type = 'comfort', at, paid = type === 'comfort' } = each;
     const minutes = each.minutes ?? USUAL_MINUTES[type];
-    const share = (index - timed.length + 1) / (untimed.length + 1);
+    const share = (index - timed.length + 1) / (spread.length + 1);
     const offset = at
       ? offsetOf(at, hours.startMinutes)
       : Math.round((planLength(hours) * share - minutes / 2) / 5) * 5;

@@ -38,6 +38,7 @@ export interface Column {
 }
 
 export function columnOf(cell: string): Column {
+  if (!cell) return { role: 'other', title: '' };
   const title = plainText(cell)
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()

@@ -44,13 +44,25 @@ const inWords = (date = '', month = '', year?: string) =>
 const inFigures = (first = '', second = '', year?: string) =>
   day({ figures: [Number(first), Number(second)], ...inYear(year) });
 
+const run = (
+  from: DayRef,
+  first: string,
+  to: DayRef,
+  last: string,
+): Token[] => [
+  { ...day(from), text: ` ${first}` },
+  { kind: 'to', text: ' -' },
+  { ...day(to), text: ` ${last}` },
+];
+
 const span = (from = '', to = '', month = '', year?: string) =>
   Number(from) < Number(to)
-    ? [
-        { ...inWords(from, month, year), text: ` ${from} ${month}` },
-        { kind: 'to' as const, text: ' -' },
-        { ...inWords(to, month, year), text: ` ${to} ${month}` },
-      ]
+    ? run(
+        inWords(from, month, year).day,
+        `${from} ${month}`,
+        inWords(to, month, year).day,
+        `${to} ${month}`,
+      )
     : undefined;
 
 export const DATE_RULES: Rule[] = [
@@ -61,6 +73,10 @@ export const DATE_RULES: Rule[] = [
         weekday: WEEKDAYS.indexOf(name.slice(0, 2).toLowerCase()) + 1,
         ...(next ? { next: true } : {}),
       }),
+  ],
+  [
+    String.raw`weekdays\b`,
+    () => run({ weekday: 1 }, 'Mon', { weekday: 5 }, 'Fri'),
   ],
   [String.raw`(?:today|tonight)\b`, () => day({ fromToday: 0 })],
   [String.raw`(?:tomm?orr?ow|tomoz|tmrw?)\b`, () => day({ fromToday: 1 })],

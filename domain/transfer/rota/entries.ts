@@ -13,6 +13,7 @@ export interface Entry {
   owner?: { name: string; isPerson: boolean };
   /** Why there is nothing to read. */
   remark?: string;
+  tooLong?: boolean;
 }
 
 /** "Mon 9-5, off Tue" as "Mon 9-5, Tue off". */
@@ -60,7 +61,7 @@ function groupsIn(line: Token[]) {
     const spans =
       is(token, 'to') && is(before, 'day') && is(tokens[at + 1], 'day');
     if (is(token, 'day') || spans) {
-      group.days.push(token);
+      group.days.push({ ...token, text: ` ${token.text.trim()}` });
       described = false;
     } else {
       group.details.push(token);

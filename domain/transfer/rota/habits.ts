@@ -36,12 +36,14 @@ export function dateInOtherOrder(tokens: Token[], dayFirst: boolean) {
   return gain >= 0 ? odd.text : undefined;
 }
 
-/** True where times read 5:00 and 17:00, as a spreadsheet shows them. */
-export function isUnpadded(tokens: Token[]) {
+export type ClockHabit = ReturnType<typeof clockHabit>;
+
+/** How the text writes times. A spreadsheet's 5:00 and 17:00 are `unpadded`. */
+export function clockHabit(tokens: Token[]) {
   const ranges = only(tokens, 'range');
   const shows = (pattern: RegExp) =>
     ranges.some(({ text }) => pattern.test(text));
-  return (
-    shows(/(^|[^\d:])(1[3-9]|2\d):?\d\d/) && !shows(/(^|[^\d:.])0\d|\d ?[ap]/i)
-  );
+  if (shows(/(^|[^\d:.])0\d/)) return '24-hour';
+  const pastNoon = shows(/(^|[^\d:])(1[3-9]|2\d):?\d\d/);
+  return pastNoon && !shows(/\d ?[ap]/i) ? 'unpadded' : '12-hour';
 }

@@ -1,6 +1,7 @@
 import { MINUTES_PER_DAY, wrap } from '../../calendar';
 import { formatClock } from '../../format';
 import { quoted, Unreadable } from './findings';
+import type { ClockHabit } from './habits';
 import type { TokenOf } from './tokens';
 
 export const HALF_DAY = 720;
@@ -16,8 +17,7 @@ export interface Clues {
   after?: number;
   /** Another shift follows on the same day. */
   followed: boolean;
-  /** The text uses the 24-hour clock without leading zeros. */
-  unpadded: boolean;
+  habit: ClockHabit;
 }
 
 const unclear = ({ text }: Range) =>
@@ -76,7 +76,8 @@ function startAndLength(range: Range, clues: Clues): [number, number] {
     return [wrap(to.minutes - length, MINUTES_PER_DAY), length];
   }
   // 10:00 has no room for the leading zero that marks the 24-hour clock.
-  if (open.every(({ bare, minutes }) => !bare && minutes >= 600)) {
+  const is24Hour = clues.habit !== '12-hour' || open.length === 1 || !written;
+  if (is24Hour && open.every(({ bare, minutes }) => !bare && minutes >= 600)) {
     return [from.minutes, written];
   }
   if (open.length === 1) {
@@ -84,7 +85,7 @@ function startAndLength(range: Range, clues: Clues): [number, number] {
     if (from.style === 'open') throw unclear(range);
     return [from.minutes, faceLength(range)];
   }
-  if (clues.unpadded && likely && !from.bare && !to.bare) {
+  if (clues.habit === 'unpadded' && likely && !from.bare && !to.bare) {
     return [from.minutes, written];
   }
   const length = faceLength(range);

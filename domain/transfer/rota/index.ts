@@ -3,7 +3,7 @@ import type { Locale } from '../../format';
 import { Refusal } from '../../refusal';
 import { MAX_PASTE_CHARACTERS, type Reading } from '../reading';
 import { checkShiftCount, note } from './findings';
-import { dateInOtherOrder, deviceDayFirst, isUnpadded } from './habits';
+import { clockHabit, dateInOtherOrder, deviceDayFirst } from './habits';
 import { layOut } from './layout';
 import { outcomeOf, type Outcome } from './outcome';
 import { withoutTeamRows } from './people';
@@ -44,7 +44,7 @@ export function readRota(
     today,
     locale,
     dayFirst,
-    unpadded: isUnpadded(tokens),
+    habit: clockHabit(tokens),
   };
 
   let count = 0;

@@ -1,11 +1,18 @@
 import { columnsIn, type Column } from './columns';
+import { continued } from './continuation';
 import { entriesIn, type Entry } from './entries';
-import { shorten } from './findings';
-import { addRow, gridEntries, gridUnder, type Grid } from './grid';
+import { gridUnder, nextRow, type Grid } from './grid';
+import { gridEntries, weekIn } from './gridEntries';
 import { recordIn } from './record';
-import { cellsIn, DELIMITERS, rowsIn, splitChatStamp } from './rows';
+import {
+  cellsIn,
+  DELIMITERS,
+  MAX_LINE_LENGTH,
+  rowsIn,
+  splitChatStamp,
+} from './rows';
 import { scan } from './scan';
-import { CELL_GAP, has, isTime, type Token } from './tokens';
+import { has, isTime, type Token } from './tokens';
 
 const MAX_LINES_FOR_A_DAY = 8;
 
@@ -40,86 +47,70 @@ function headedBy(
   return {};
 }
 
-function readRow(row: string, tokens: Token[], table?: Table) {
-  const cells = table ? cellsIn(row, table.delimiter) : [];
-  if (!table || cells.filter(Boolean).length < 2) return entriesIn(tokens, row);
-  const record = recordIn(cells, table.columns, row);
-  if (has(record.details, 'range')) return [record];
-  // A title, a total or a typed line may stand among the rows.
-  const isLoose = has(tokens, 'range', 'week') || !has(tokens, 'day');
-  return isLoose ? entriesIn(tokens, row) : [record];
+function recordUnder({ delimiter, columns }: Table, row: string) {
+  const cells = cellsIn(row, delimiter);
+  return cells.filter(Boolean).length < 2
+    ? undefined
+    : recordIn(cells, columns, row);
 }
 
-/** Gives hours or a break on a line of their own to the day above them. */
-function continues(above: Entry, entry: Entry) {
-  const { details, days, week, owner } = entry;
-  const waiting = !has(above.details, 'range');
-  const isBreak =
-    has(details, 'break') && has(details, 'clock', 'length', 'range');
-  // With words of its own, a second line of hours may have a misspelt day.
-  const isHours =
-    has(details, 'range') &&
-    (waiting ||
-      !has(
-        details.slice(0, details.findIndex(isTime)),
-        'word',
-        'clock',
-        'number',
-      ));
-  const belongs =
-    days.length === 0 &&
-    !week &&
-    !has(above.details, 'off') &&
-    (!owner || owner.name === above.owner?.name) &&
-    (isBreak || isHours);
-  if (belongs) {
-    above.details = [...above.details, CELL_GAP, ...details];
-    above.source = `${shorten(above.source)} / ${entry.source}`;
-  }
-  return belongs;
-}
+/** A title, a total or a typed line may stand among a table's rows. */
+const isLoose = (tokens: Token[]) =>
+  has(tokens, 'range', 'week') || !has(tokens, 'day');
 
 /** Finds the entries in a message, a table or a mix of the two. */
 export function layOut(text: string): Entry[] {
-  const entries: Entry[][] = [];
+  const lines: Entry[][] = [];
   const rows = rowsIn(text);
   let table: Table | undefined;
-  let above: { entry: Entry; at: number } | undefined;
+  // The last line that named a day, while later lines may still add to it.
+  let open: { entries: Entry[]; until: number } | undefined;
 
   for (let at = 0; at < rows.length; at++) {
     const { stamp, message: row } = splitChatStamp(rows[at] ?? '');
-    if (stamp) entries.push([remark(stamp, 'When the message was sent.')]);
+    if (stamp) lines.push([remark(stamp, 'When the message was sent.')]);
     if (!row.trim()) continue;
-    const tokens = scan(row);
-    const { grid, table: headed } = headedBy(row, tokens);
-    while (grid && addRow(grid, rows[at + 1] ?? '')) at++;
+    if (row.length > MAX_LINE_LENGTH) {
+      lines.push([{ source: row, days: [], details: [], tooLong: true }]);
+      open = undefined;
+      continue;
+    }
+    const record: Entry | undefined = table && recordUnder(table, row);
+    const tokens = has(record?.details ?? [], 'range') ? undefined : scan(row);
+    const { grid, table: headed } = tokens ? headedBy(row, tokens) : {};
+    while (grid) {
+      const next = nextRow(grid, rows[at + 1] ?? '');
+      if (!next) break;
+      grid.rows.push(next);
+      at++;
+    }
     if (headed || grid?.rows.length) {
-      entries.push(
-        [remark(row, 'Column headings.')],
-        grid ? gridEntries(grid) : [],
-      );
+      const week = grid?.top[0]?.length === 0 ? weekIn(grid.corner) : undefined;
+      lines.push([{ ...remark(row, 'Column headings.'), week }]);
+      if (grid) lines.push(gridEntries(grid));
       table = headed;
-      above = undefined;
+      open = undefined;
       continue;
     }
-    const found = readRow(row, tokens, table);
-    const entry = found.at(-1);
-    const near =
-      above && at - above.at < MAX_LINES_FOR_A_DAY ? above : undefined;
-    if (
-      !entry ||
-      (near && found.length === 1 && continues(near.entry, entry))
-    ) {
+
+    const entries =
+      record && !(tokens && isLoose(tokens))
+        ? [record]
+        : entriesIn(tokens ?? [], row);
+    const entry = entries.at(-1);
+    const above = open && at < open.until ? open.entries.at(-1) : undefined;
+    const joined =
+      above && entry && entries.length === 1 && continued(above, entry);
+    if (joined) {
+      open?.entries.pop();
+      joined.forEach((each) => open?.entries.push(each));
+      if (joined.length > 1) open = undefined;
       continue;
     }
-    entries.push(found);
-    if (entry.days.length > 0) above = { entry, at };
-    else if (
-      entry.week ||
-      has(entry.details, 'off', 'range') ||
-      has(near?.entry.details ?? [], 'range')
-    )
-      above = undefined;
+    lines.push(entries);
+    const seen = [...(above?.details ?? []), ...(entry?.details ?? [])];
+    if (entry?.days.length) open = { entries, until: at + MAX_LINES_FOR_A_DAY };
+    else if (entry?.week || has(seen, 'range', 'off')) open = undefined;
   }
-  return entries.flat();
+  return lines.flat();
 }

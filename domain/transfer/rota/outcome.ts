@@ -12,6 +12,8 @@ import { has, is, isTime, only, textOf } from './tokens';
 /** Marks that mean a day off only where no hours stand beside them. */
 const QUIET_OFF =
   /^\W*(-|x|o|r|al|do|bh|rest|free|none|nil|closed|n\/?a|(bank|public) holiday)\W*$/i;
+const WEEK_TITLE =
+  /\b(rota|roster|schedule|shifts|week) (for|from|starting)\b/i;
 const TITLE =
   /\b(rota|roster|schedule|timesheet|report|printed|updated|exported|generated|sent)\b/i;
 
@@ -23,7 +25,9 @@ export interface Outcome {
   daysOff: IsoDate[];
 }
 
-function whyNoDay({ details, week }: Entry, context: Context) {
+function whyNoDay({ details, week, source }: Entry, context: Context) {
+  if (/^\W*(sub)?total/i.test(source) && !has(details, 'range'))
+    return 'A total.';
   if (enterMonth(details, context)) return 'A heading for the month.';
   // The 2027 of a title is a year, and not 20:27.
   if (
@@ -43,13 +47,10 @@ function whyNoHours(entry: Entry, dates: IsoDate[], context: Context) {
   const [first] = only(days, 'day');
   const [time] = only(details, 'clock', 'number', 'unused');
   const isDated = first && !isBareWeekday(first.day);
-  if (
-    isDated &&
-    !time &&
-    has(days, 'to') &&
-    dates.length >= 5 &&
-    dates.length <= 7
-  ) {
+  const isWeek = has(days, 'to')
+    ? dates.length >= 5 && dates.length <= 7
+    : WEEK_TITLE.test(source.slice(0, 200));
+  if (isDated && !time && isWeek) {
     enterWeek([first], context);
     return 'A heading for the week.';
   }
@@ -64,8 +65,10 @@ function whyNoHours(entry: Entry, dates: IsoDate[], context: Context) {
 function read(entry: Entry, context: Context): Partial<Outcome> {
   const { source, days, details, week, remark } = entry;
   const noted = (reason: string) => ({ skipped: [note(source, reason)] });
-  if (remark) return noted(remark);
+  if (entry.tooLong)
+    throw new Unreadable('This line is too long. Give each day its own.');
   if (week) enterWeek(week, context);
+  if (remark) return noted(remark);
   if (days.length === 0) return noted(whyNoDay(entry, context));
 
   const dates = readDates(days, context);

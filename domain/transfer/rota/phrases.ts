@@ -10,7 +10,7 @@ import {
 } from './tokens';
 
 const PLACE =
-  /^ ?(ward|room|bay|bed|unit|aisle|table|gate|level|zone|line|route|team|year|grade|station|section)s?$/i;
+  /^ ?(ward|store|branch|room|bay|bed|unit|aisle|table|gate|level|zone|line|route|team|year|grade|station|section)s?$/i;
 const FINISH = /^ ?(finish(es|ing)?|end(s|ing)?|out)$/i;
 
 export const isBareWeekday = ({ day, figures, fromToday }: DayRef) =>
@@ -56,7 +56,12 @@ function readNumbers(tokens: Token[]): Token[] {
     if (label && PLACE.test(before?.text ?? '')) {
       return { kind: 'word', text: token.text };
     }
-    const afterWeekday = is(before, 'day') && isBareWeekday(before.day);
+    const isStart =
+      is(tokens[at + 1], 'to') &&
+      is(tokens[at + 2], 'word') &&
+      !tokens[at + 2]?.text.startsWith(' ');
+    const afterWeekday =
+      is(before, 'day') && isBareWeekday(before.day) && !isStart;
     const beforeWeekday = at === 0 && is(tokens[1], 'day');
     return (afterWeekday || beforeWeekday) && (hasHours || tokens.length === 2)
       ? asDayOfMonth(token)
@@ -157,14 +162,14 @@ export const phrases = (tokens: Token[]) =>
   joinTimes(joinDays(readNumbers(tokens)));
 
 const FILLER =
-  /^ ?([^\w)\]?\u00c0-\ud7a3]|from|at|on|in|is|are|for|the|with|w|an|inc|incl|including|each|every|only|also|now|but|hours|hrs|time|date|start(s|ing)?|work(ing)?|you|you're|you'll|i|i'm|am|be|please|pls|thanks|thx|ok|x+)$/i;
+  /^ ?([-:([@=']|from|between|at|on|in|is|are|for|the|with|w|an|inc|incl|including|each|every|only|also|now|but|hours|hrs|time|date|start(s|ing)?|work(ing)?|you|you're|you'll|i|i'm|am|be|please|pls|thanks|thx|ok|x+)$/i;
 
 /** The words among `tokens`, without the small talk at either end. */
 export function wordsIn(tokens: Token[]) {
   const counts = tokens.map(
     (token) =>
       !is(token, 'gap') &&
-      !/^ ?(to|a|[)\]?])$/.test(token.text) &&
+      !/^ ?(to|until|till?|a|[)\]?])$/.test(token.text) &&
       !FILLER.test(token.text),
   );
   const text = textOf(

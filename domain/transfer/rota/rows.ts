@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 export const DELIMITERS = ['\t', ';', '|', ','];
+export const MAX_LINE_LENGTH = 10_000;
 const MAX_CELL_LINES = 8;
 
 const DATE = String.raw`\d{1,4}[/.-]\d\d?(?:[/.-]\d{2,4})?`;
@@ -11,7 +12,8 @@ const CHAT_STAMP = new RegExp(
   String.raw`^\u200e?(?:\[(?:${DATE},?\s${TIME}|${TIME}(?:,?\s${DATE})?)\]\s?(?:${DAY_FIRST}${SENDER})?|${DATE},?\s${TIME}\s[-–]\s${SENDER})`,
   'i',
 );
-const LIST_NUMBER = /^ *\d\d?[.)] +(?=(?:mon|tue|wed|thu|fri|sat|sun|\d))/i;
+const LIST_NUMBER =
+  /^ *\d\d?[.)] +(?=(?:mon|tue|wed|thu|fri|sat|sun|\d+(?:[/a-z]{2}|\/|-\d+-| [a-z]{3})))/i;
 const OPEN_CELL = /(?:^|[\t,;])"(?:[^"]|"")*$/;
 const CELL_END = /^(?:[^"]|"")*"(?:[\t,;]|$)/;
 

@@ -86,7 +86,7 @@ const WORD_RULES: Rule[] = [
   words(
     { kind: 'word' },
     '(?:holiday|sick|leave) (?:cover|club|pay|rate|inn|bay|kids)',
-    '(?:bank|public) holiday|off[ -](?:site|peak|licence)|(?:drop|kick) off',
+    '(?:bank|public) holiday|off[ -](?:site|peak|licence)|(?:drop|kick) off|on[ -](?:call|site)|in[ -](?:charge|store)',
   ),
   words(
     { kind: 'off' },

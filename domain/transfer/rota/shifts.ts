@@ -10,19 +10,25 @@ import { shareFacts } from './breakWords';
 import { readDate, type DateContext } from './dates';
 import type { Entry } from './entries';
 import { named, note, problem, quoted, Unreadable } from './findings';
+import type { ClockHabit } from './habits';
 import { readHours } from './hours';
 import { wordsIn } from './phrases';
 import { stintsIn, type Stint } from './stints';
-import { has, is, isTime, only, textOf } from './tokens';
+import { has, is, isTime, only, textOf, type Token } from './tokens';
 
 const MAX_RANGES = 24;
 
 export interface Context extends DateContext {
-  unpadded: boolean;
+  habit: ClockHabit;
 }
 
+/** A plain figure such as 7.5 or 8h, most likely the hours added up. */
+const isTotal = (token: Token) =>
+  /^ ?\d\d?h$/i.test(token.text) ||
+  !(isTime(token) || is(token, 'unused', 'count'));
+
 /** The stints with their hours settled, none overlapping another. */
-function withHours(stints: Stint[], { days }: Entry, { unpadded }: Context) {
+function withHours(stints: Stint[], { days }: Entry, { habit }: Context) {
   const timed: (Stint & { start: number; end: number })[] = [];
   stints.forEach((stint, at) => {
     const after = timed.at(-1)?.end;
@@ -30,7 +36,7 @@ function withHours(stints: Stint[], { days }: Entry, { unpadded }: Context) {
       words: `${textOf(days)} ${textOf(stint.words)}`,
       followed: at < stints.length - 1,
       after,
-      unpadded,
+      habit,
     });
     const other = timed.find((each) => each.start < end && start < each.end);
     const hours = quoted(stint.range.text);
@@ -89,7 +95,7 @@ export function shiftsOn(dates: IsoDate[], entry: Entry, context: Context) {
     };
     const planned = planBreaks(shareFacts(stint.breaks), hours, source);
     const strays = stint.unused.map((token) =>
-      (isTime(token) || is(token, 'unused', 'count') ? problem : note)(
+      (isTotal(token) ? note : problem)(
         source,
         `The shift was read without ${quoted(token.text)}.`,
       ),
@@ -102,6 +108,18 @@ export function shiftsOn(dates: IsoDate[], entry: Entry, context: Context) {
       daysLater: Math.floor(stint.start / MINUTES_PER_DAY),
     };
   });
+  if (
+    /\b(every|weekly|(mon|tues|wednes|thurs|fri|satur|sun)days)\b/i.test(
+      source.slice(0, 200),
+    )
+  ) {
+    skipped.push([
+      note(
+        source,
+        'Only one week was read. To go on, give a template a repeat.',
+      ),
+    ]);
+  }
   const shifts = dates.flatMap((date) =>
     plans.map<FoundShift>(({ plan, daysLater }) => ({
       date: addDays(date, daysLater),

@@ -1,7 +1,15 @@
 import { offsetOf, type WrittenBreak } from './breaks';
 import { addBreaks, shortestLength } from './breakWords';
 import { HALF_DAY } from './hours';
-import { has, is, isTime, only, type Token, type TokenOf } from './tokens';
+import {
+  has,
+  is,
+  isTime,
+  only,
+  textOf,
+  type Token,
+  type TokenOf,
+} from './tokens';
 
 /** One stretch of hours, with everything written about it. */
 export interface Stint {
@@ -27,8 +35,9 @@ function clausesOf(tokens: Token[]) {
 }
 
 /** The minutes in a cell that holds only 30 or 0:30, under no heading. */
-function loneMinutes([gap, token, more]: Token[], { range }: Stint) {
-  if (!is(gap, 'gap') || more) return undefined;
+function loneMinutes(clause: Token[], { range }: Stint) {
+  const [token, more] = clause.filter((each) => !is(each, 'gap'));
+  if (more) return undefined;
   if (is(token, 'length'))
     return token.minutes <= 90 ? token.minutes : undefined;
   if (!is(token, 'clock') || token.clock.style === '12-hour') return undefined;
@@ -55,13 +64,15 @@ const isInside = (inner: TokenOf<'range'>, { range }: Stint) =>
     shortestLength(inner) <=
     (shortestLength(range) || HALF_DAY) && shortestLength(inner) <= 90;
 
+/** A waiter's "lunch 11-3, dinner 5-10" names two shifts. */
+const isService = (range: TokenOf<'range'>, before: Token[]) =>
+  shortestLength(range) >= 180 && !/break\b/i.test(textOf(before.slice(-3)));
+
 /** Sorts what follows a day into its stretches of hours. */
 export function stintsIn(tokens: Token[]): Stint[] {
   const stints: Stint[] = [];
   const early: Token[][] = [];
   let inBreaks = false;
-  // A waiter's "lunch 11-3, dinner 5-10" names two shifts.
-  let mealsAreShifts = false;
 
   function describe(clause: Token[], stint: Stint) {
     const named = has(clause, 'break');
@@ -97,7 +108,7 @@ export function stintsIn(tokens: Token[]): Stint[] {
       const isBreak =
         current &&
         is(token, 'range') &&
-        ((breakNamed && !mealsAreShifts) ||
+        ((breakNamed && !isService(token, rest)) ||
           ((inBreaks || has(clause, 'break')) && isInside(token, current)));
       if (is(token, 'break', 'range')) breakNamed = token.kind === 'break';
       if (!is(token, 'range') || isBreak) {
@@ -105,7 +116,6 @@ export function stintsIn(tokens: Token[]): Stint[] {
         continue;
       }
       const stint: Stint = { range: token, breaks: [], words: [], unused: [] };
-      mealsAreShifts ||= !current && is(rest.at(-1), 'break');
       const sameClause = current && clause.includes(current.range);
       early.splice(0).forEach((each) => describe(each, stint));
       describe(rest, sameClause ? current : stint);
