@@ -1,0 +1,7 @@
+import { iCloudFolder } from '../host/icloud';
+import { launch } from './launch';
+
+void launch({
+  id: 'app.kettletime',
+  syncFolder: ({ home }) => iCloudFolder(process.platform, home),
+});
