@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Refusal } from '@/domain/refusal';
 import { MAX_FILE_BYTES } from '@/domain/transfer/reading';
 import { calendar, idsOf, london, read } from './icsSupport';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { timelineIn } from '@/domain/shift/timeline';
 import { writeCalendar } from '@/domain/transfer/ics';
 import { aShift, at, LONDON } from '../support/builders';

@@ -36,6 +36,7 @@ test('a table’s headings say what each column holds', () => {
 
 test.each([
   'Mon,09:00,17:00,30,Bar',
+  'Mon,09:00,17:00,30.0,Bar',
   'Bar;11/01/2027;9:00;17:00;0:30',
   '30\t09:00\t17:00\tBar\tMon',
   '"Jan 11, 2027","9:00 AM","5:00 PM","30","Bar"',
@@ -100,4 +101,19 @@ test.each([
   expect(problemsOf(reading)).toEqual(
     Array(2).fill(expect.stringMatching(/only your own rows/)),
   );
+});
+
+test.each(['10', '10,5', '9.50'])(
+  '%s hours worked is listed, and not taken for a break',
+  (total) => {
+    const { shifts, skipped } = paste(`Mon;07:00;17:30;${total}`);
+    expect(shifts.map(lineOf)).toEqual(['01-11 07:00-17:30']);
+    expect(skipped[0].reason).toMatch(/read without/);
+  },
+);
+
+test('dates that a spreadsheet shows as plain numbers are a problem', () => {
+  expect(problemsOf(paste('Start,End\n46398.375,46398.708'))).toEqual([
+    expect.stringMatching(/Format the cells as dates/),
+  ]);
 });

@@ -29,6 +29,11 @@ function whyNoDay({ details, week, source }: Entry, context: Context) {
   if (/^\W*(sub)?total/i.test(source) && !has(details, 'range'))
     return 'A total.';
   if (enterMonth(details, context)) return 'A heading for the month.';
+  if (only(details, 'number').some(({ text }) => /^ ?[45]\d{4}\b/.test(text))) {
+    throw new Unreadable(
+      'Its dates are plain numbers. Format the cells as dates and times, then copy them again.',
+    );
+  }
   // The 2027 of a title is a year, and not 20:27.
   if (
     details.some((token) => isTime(token) && !/^ ?20[2-9]\d$/.test(token.text))

@@ -65,7 +65,7 @@ const TIME_RULES: Rule[] = [
   ],
   [`${CLOCK}(?![${LETTER}])`, clock],
   [
-    String.raw`[£$€#]?\d+(?:[.:]\d+)+|[£$€#]\d+|\d{5,}`,
+    String.raw`\d(?:\.\d+)?e[+-]\d+|[£$€#]?\d+(?:[.:]\d+)+|[£$€#]\d+|\d{5,}`,
     () => ({ kind: 'number' }),
   ],
 ];
@@ -121,7 +121,7 @@ const RULES = [...DATE_RULES, ...TIME_RULES, ...WORD_RULES].map(
   ([pattern, read]) => ({ pattern: new RegExp(pattern, 'iy'), read }),
 );
 
-/** One spelling for each kind of space, dash and apostrophe. */
+/** One spelling for each kind of space, dash, apostrophe and decimal point. */
 export const plainText = (text: string) =>
   text
     .replace(/\d\ufe0f?\u20e3|[\u2460-\u2473]/g, ' ')
@@ -129,6 +129,7 @@ export const plainText = (text: string) =>
     .normalize('NFKC')
     .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe0f\ufeff]/g, '')
     .replace(/[-\u2010-\u2015\u2212\u2043\u2e3a\u2e3b\u301c~→➡➔➖]+>?|=>/g, '-')
+    .replace(/(^|[\t;"])(\d\d?),(\d\d?)(?=$|[\t;"])/g, '$1$2.$3')
     .replace(/[‘’]/g, "'")
     .replace(/(?:[^\S\t]|[*_])+/g, ' ')
     .replace(/\bM-F\b/gi, 'Mon-Fri');

@@ -40,9 +40,14 @@ function loneMinutes(clause: Token[], { range }: Stint) {
   if (more) return undefined;
   if (is(token, 'length'))
     return token.minutes <= 90 ? token.minutes : undefined;
-  if (!is(token, 'clock') || token.clock.style === '12-hour') return undefined;
-  const minutes = token.clock.bare ? Number(token.text) : token.clock.minutes;
-  const isTotal = minutes > 0 && minutes * 60 === shortestLength(range);
+  if (!is(token, 'clock', 'number')) return undefined;
+  const minutes =
+    is(token, 'clock') && /^ ?[\d:]+:\d\d$/.test(token.text)
+      ? token.clock.minutes
+      : Number(token.text);
+  // A 10 beside 07:00-17:30 is the hours worked.
+  const unpaid = shortestLength(range) - minutes * 60;
+  const isTotal = minutes > 0 && unpaid >= 0 && unpaid <= 90;
   return minutes % 5 === 0 && minutes <= 90 && !isTotal ? minutes : undefined;
 }
 
