@@ -60,8 +60,10 @@ const linking: LinkingOptions<Routes> = {
   config: { screens: { Tabs: { screens: { Today: 'today' } } } },
 };
 
-export function showToday() {
-  if (root.isReady()) root.navigate('Tabs', { screen: 'Today' }, { pop: true });
+export function showToday(closePages: boolean) {
+  if (root.isReady() && (closePages || root.getRootState()?.index === 0)) {
+    root.navigate('Tabs', { screen: 'Today' }, { pop: true });
+  }
 }
 
 function Guarded({ children }: { children: ReactNode }) {

@@ -1,10 +1,12 @@
 const config = require('../app.config');
 
-// Paths in the config are relative to the project, which here is this folder.
-const fromHere = (_key, value) =>
-  typeof value === 'string' ? value.replace(/^\.\/assets/, '../assets') : value;
+// The config's paths are relative to the root, and this folder is another project.
+const absolute = (_key, value) =>
+  typeof value === 'string' && value.startsWith('./assets/')
+    ? require.resolve(`.${value}`)
+    : value;
 
-module.exports = {
-  ...JSON.parse(JSON.stringify(config), fromHere),
-  plugins: [],
-};
+module.exports = JSON.parse(
+  JSON.stringify({ ...config, plugins: [] }),
+  absolute,
+);

@@ -5,7 +5,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 const root = path.dirname(__dirname);
 
 // Expo serves a public folder only from inside the project.
-cpSync(path.join(root, 'public'), path.join(__dirname, 'public'), { recursive: true });
+cpSync(path.join(root, 'public'), path.join(__dirname, 'public'), {
+  recursive: true,
+});
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [root];

@@ -1,25 +1,39 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { reasonFor, type Checked } from '@/domain/refusal';
-import { previewImport } from '@/domain/transfer/preview';
-import { readPastedRota, type Found } from '@/store/actions/transfer';
-import { selectTemplates, selectTier } from '@/store/selectors/records';
-import { selectRota, timelinesIn } from '@/store/selectors/shifts';
+import { readPastedRota } from '@/store/actions/transfer';
+import {
+  importPreviewOf,
+  USUAL_CHOICES,
+  type Found,
+} from '@/store/selectors/importPreview';
 import { useAppDispatch, useAppSelector } from './useStore';
+
+/** A text this long takes too long to read at each keystroke. */
+const LONG_TEXT = 2000;
+const TYPING_PAUSE = 400;
 
 /** What pasted text says, following it as it is typed. `current` once it has caught up. */
 export function usePastedRota(text: string | undefined) {
   const dispatch = useAppDispatch();
   const [result, setResult] = useState<Checked<Found> & { text: string }>();
 
+  const lastLength = useRef(0);
+
   useEffect(() => {
     if (text === undefined) return undefined;
     let latest = true;
-    dispatch(readPastedRota(text)).then(
-      (value) => latest && setResult({ text, value }),
-      (error: unknown) =>
-        latest && setResult({ text, error: reasonFor(error) }),
-    );
+    const read = () =>
+      latest &&
+      dispatch(readPastedRota(text)).then(
+        (value) => latest && setResult({ text, value }),
+        (error: unknown) =>
+          latest && setResult({ text, error: reasonFor(error) }),
+      );
+    const typed = Math.abs(text.length - lastLength.current) === 1;
+    lastLength.current = text.length;
+    if (typed && text.length > LONG_TEXT) setTimeout(read, TYPING_PAUSE);
+    else void read();
     return () => {
       latest = false;
     };
@@ -35,27 +49,12 @@ export function usePastedRota(text: string | undefined) {
 /** What Confirm would do with the shifts found, and the choices that change it. */
 export function useImportPreview(found: Found | undefined) {
   const { newId } = useServices().device;
-  const rota = useAppSelector(selectRota);
-  const templates = useAppSelector(selectTemplates);
-  const tier = useAppSelector(selectTier);
-  const [choices, setChoices] = useState({
-    declined: [] as string[],
-    replace: false,
-  });
-
-  const preview = useMemo(
-    () =>
-      found &&
-      previewImport(found.reading, {
-        ...choices,
-        existing: found.months.flatMap((month) => timelinesIn(rota, month)),
-        moment: rota.moment,
-        templates,
-        tier,
-        newId,
-      }),
-    [found, choices, rota, templates, tier, newId],
+  const [choices, setChoices] = useState(USUAL_CHOICES);
+  const select = useMemo(
+    () => found && importPreviewOf(found, choices, newId),
+    [found, choices, newId],
   );
+  const preview = useAppSelector((state) => select?.(state));
   const choose = (next: Partial<typeof choices>) =>
     setChoices({ ...choices, ...next });
   return { preview, choices, choose };

@@ -9,7 +9,7 @@ import type {
 import type { IsoDate } from '@/domain/calendar';
 import type { Shift, Template } from '@/domain/records/schema';
 import type { Timeline } from '@/domain/shift/timeline';
-import type { Found } from '@/store/actions/transfer';
+import type { Found } from '@/store/selectors/importPreview';
 
 export type TabRoutes = {
   Today: undefined;

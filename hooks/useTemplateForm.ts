@@ -4,14 +4,12 @@ import { readName } from '@/domain/input';
 import { UNSAVED, type Plan, type Template } from '@/domain/records/schema';
 import { copyPlan } from '@/domain/shift/plan';
 import { saveTemplate } from '@/store/actions/templates';
-import { selectRunningRepeats } from '@/store/selectors/records';
+import { findWeeklyRepeat } from '@/store/selectors/records';
 import { useAction } from './useAction';
 import { useAppSelector } from './useStore';
 
 export const useRepeatsWeekly = (template?: Template) =>
-  useAppSelector((state) =>
-    selectRunningRepeats(state).some(({ id }) => id === template?.id),
-  );
+  useAppSelector((state) => !!findWeeklyRepeat(state, template?.id));
 
 /** The draft of a template's name, weekdays and repeat, and the way to save it with `plan`. */
 export function useTemplateForm(plan: Plan | undefined, stored?: Template) {

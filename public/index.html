@@ -26,6 +26,9 @@
         outline: 2px solid light-dark(#2563eb, #93c5fd);
         outline-offset: 1px;
       }
+      main:focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -11,4 +11,6 @@ export const foregrounded = createAction('foregrounded');
 export const syncRequested = createAction('syncRequested');
 export const alertsRequested = createAction('alertsRequested');
 /** An alert or a menu asks for Today to be shown. */
-export const todayRequested = createAction('todayRequested');
+export const todayRequested = createAction<{ closePages: boolean }>(
+  'todayRequested',
+);

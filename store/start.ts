@@ -98,8 +98,11 @@ export function startApp(services: Services) {
     store,
     ticker: time.ticker,
     opened,
-    onTodayRequested: (effect: () => void) =>
-      listen({ actionCreator: todayRequested, effect }),
+    onTodayRequested: (show: (closePages: boolean) => void) =>
+      listen({
+        actionCreator: todayRequested,
+        effect: ({ payload }) => show(payload.closePages),
+      }),
   };
 }
 

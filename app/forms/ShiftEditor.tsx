@@ -26,9 +26,13 @@ export function ShiftEditor({ route }: ScreenProps<'ShiftEditor'>) {
   const [done, setDone] = useState(false);
   const [naming, setNaming] = useState(false);
   const [onwards, setOnwards] = useState(false);
+  const [tried, setTried] = useState(false);
+  // An untouched draft is no mistake yet, and a saved one would overlap itself.
+  const judged = (tried || shift.changed) && !action.busy && !done;
   const leave = () => setDone(true);
 
   function save() {
+    setTried(true);
     if (!draft || shift.error || done) return;
     void action.run(
       onwards && shift.repeats
@@ -42,13 +46,12 @@ export function ShiftEditor({ route }: ScreenProps<'ShiftEditor'>) {
     <Screen
       title={isNew ? 'New shift' : 'Edit shift'}
       subtitle={opened.name}
+      onSubmit={save}
       footer={
         <>
           <ErrorLine
             testID="shift-error"
-            text={
-              action.busy || done ? undefined : (shift.error ?? action.error)
-            }
+            text={judged ? (shift.error ?? action.error) : undefined}
           />
           <Button testID="save-shift" label="Save shift" onPress={save} />
         </>

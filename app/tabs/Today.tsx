@@ -16,6 +16,7 @@ import { ShiftTiles } from '@/components/today/ShiftTiles';
 import { Suggestions } from '@/components/today/Suggestions';
 import { formatDate, formatDuration, formatInstant } from '@/domain/format';
 import { describeShift } from '@/domain/shift/describe';
+import { phaseAt } from '@/domain/shift/phase';
 import { isOpenAt } from '@/domain/shift/timeline';
 import { totalsOf } from '@/domain/shift/totals';
 import { useRoutes } from '@/hooks/useRoutes';
@@ -54,6 +55,7 @@ export function Today() {
       tab
       broad={!!focus}
       title="Today"
+      subject={focus ? `${focus.shift.id} ${phaseAt(focus, now).kind}` : ''}
       subtitle={formatDate(today, 'long', locale)}
       action={
         <Button

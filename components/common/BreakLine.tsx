@@ -16,16 +16,16 @@ interface Props {
 export const BreakLine = ({ item, times, detail }: Props) => (
   <>
     <IconTile tone={item.type} name={BREAK_LOOK[item.type].icon} />
-    <Inline wrap gap={6} style={styles.rest}>
-      <Fill min={110}>
-        <Text variant="strong">{times}</Text>
+    <Fill gap={0}>
+      <Text variant="strong">{times}</Text>
+      <Inline wrap gap={4} style={styles.foot}>
         <Text variant="small" muted>
           {detail.filter(Boolean).join(' · ')}
         </Text>
-      </Fill>
-      <Pill label={item.paid ? 'Paid' : 'Unpaid'} />
-    </Inline>
+        <Pill label={item.paid ? 'Paid' : 'Unpaid'} />
+      </Inline>
+    </Fill>
   </>
 );
 
-const styles = StyleSheet.create({ rest: { flex: 1 } });
+const styles = StyleSheet.create({ foot: { justifyContent: 'space-between' } });

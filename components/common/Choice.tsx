@@ -1,5 +1,8 @@
-import { View } from 'react-native';
-import { themedStyles, useColors } from '@/contexts/ThemeContext';
+import type { KeyboardEvent } from 'react';
+import { Platform, View } from 'react-native';
+import { themedStyles } from '@/contexts/ThemeContext';
+import { wrap } from '@/domain/calendar';
+import { onKeys } from './keys';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,26 +25,24 @@ interface ChipProps {
   name?: string;
   role: 'radio' | 'checkbox';
   checked: boolean;
-  grow?: boolean;
+  /** `grow` shares out a row's spare room; `equal` gives each chip the same part of it. */
+  fit?: 'grow' | 'equal';
+  tabIndex?: 0 | -1;
   testID?: string;
   onPress(): unknown;
 }
 
-export function Chip({ label, name, checked, grow, ...rest }: ChipProps) {
+export function Chip({ label, name, checked, fit, ...rest }: ChipProps) {
   const styles = useStyles();
-  const colors = useColors();
+
   return (
     <Touchable
       {...rest}
       aria-label={name}
       aria-checked={checked}
-      style={[styles.chip, grow && styles.grow, checked && styles.checked]}
+      style={[styles.chip, fit && styles[fit], checked && styles.checked]}
     >
-      <Text
-        variant="label"
-        centred
-        style={{ color: checked ? colors.onAccent : colors.muted }}
-      >
+      <Text variant="label" centred tone={checked ? 'accent' : 'neutral'}>
         {label}
       </Text>
     </Touchable>
@@ -57,20 +58,37 @@ export function Choice<Value>({
   loose,
 }: ChoiceProps<Value> & { loose?: boolean }) {
   const styles = useStyles();
+  const place = options.findIndex((option) => option.value === value);
+  const step = (by: number) => (event: KeyboardEvent<HTMLElement>) => {
+    const next = wrap(place + by, options.length);
+    (event.currentTarget.children[next] as HTMLElement).focus();
+    onChange(options[next]!.value);
+  };
+  const [back, on] = [step(-1), step(1)];
+
   return (
     <View
+      {...onKeys({
+        ArrowLeft: back,
+        ArrowUp: back,
+        ArrowRight: on,
+        ArrowDown: on,
+      })}
       role="radiogroup"
       aria-label={label}
       style={[styles.row, loose ? styles.loose : styles.joined]}
     >
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
           key={String(option.value)}
           role="radio"
           label={option.label}
           testID={option.testID}
-          grow={!loose}
-          checked={option.value === value}
+          fit={loose ? undefined : 'grow'}
+          checked={index === place}
+          tabIndex={
+            Platform.OS !== 'web' || index === Math.max(place, 0) ? 0 : -1
+          }
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -87,8 +105,14 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: 12,
+    borderWidth: 1.5,
+    borderColor: colors.inset,
     backgroundColor: colors.inset,
   },
-  grow: { flexGrow: 1, paddingHorizontal: 6 },
-  checked: { backgroundColor: colors.accent.fill },
+  grow: { flexGrow: 1, paddingHorizontal: 4 },
+  equal: { flex: 1, minWidth: scaled(34), paddingHorizontal: 0 },
+  checked: {
+    borderColor: colors.accent.text,
+    backgroundColor: colors.accent.tint,
+  },
 }));

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -10,12 +11,21 @@ import { Fill } from './Layout';
 import { Text } from './Text';
 
 /** Says what just happened, with Undo; and says so while a change is not yet on the disk. */
-export function NoticeBar() {
+export function NoticeBar({
+  shown,
+  onTab,
+}: {
+  shown: boolean;
+  onTab?: boolean;
+}) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const notice = useAppSelector((state) => state.notice);
+  const latest = useAppSelector((state) => state.notice);
+  // One from before a page opened is about something else.
+  const [earlier] = useState(onTab ? null : latest);
+  const notice = latest === earlier ? null : latest;
   const unsaved = useAppSelector((state) => state.status.storage.unsaved);
-  if (!notice && !unsaved) return null;
+  if (!shown || (!notice && !unsaved)) return null;
   return (
     <View style={styles.area}>
       {unsaved && (
@@ -56,7 +66,8 @@ export function NoticeBar() {
 const useStyles = themedStyles(() => ({
   area: {
     gap: 8,
-    padding: 8,
+    paddingVertical: 8,
+    paddingHorizontal: 20,
     width: '100%',
     maxWidth: 640,
     alignSelf: 'center',

@@ -1,10 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { useIsCurrent } from '@/hooks/useIsCurrent';
+import { useScreenFocus } from '@/hooks/useScreenFocus';
 import { IconButton } from './Button';
+import { submitOnEnter } from './keys';
 import { Fill, Inline, Stack } from './Layout';
 import { NoticeBar } from './NoticeBar';
 import { Text } from './Text';
@@ -18,8 +20,11 @@ interface Props {
   broad?: boolean;
   /** Makes the way back a Close button with this test ID. */
   closeID?: string;
+  /** When this changes, the screen scrolls back to its top. */
+  subject?: string;
   action?: ReactNode;
   footer?: ReactNode;
+  onSubmit?(): unknown;
   testID?: string;
   children: ReactNode;
 }
@@ -30,8 +35,10 @@ export function Screen({
   tab,
   broad,
   closeID,
+  subject,
   action,
   footer,
+  onSubmit,
   testID,
   children,
 }: Props) {
@@ -39,7 +46,16 @@ export function Screen({
   const navigation = useNavigation();
   const focused = useIsFocused();
   const current = useIsCurrent();
+  const focus = useScreenFocus(focused, !tab);
   const insets = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    const view = scroller.current;
+    return subject === undefined
+      ? undefined
+      : () => view?.scrollTo({ y: 0, animated: false });
+  }, [subject]);
+
   const column = [styles.column, broad && styles.broad];
   const safe = {
     paddingTop: insets.top,
@@ -68,6 +84,8 @@ export function Screen({
     <View
       testID={testID}
       role="main"
+      {...focus}
+      {...submitOnEnter(onSubmit)}
       style={[styles.page, safe, tab && !current && styles.behind]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -83,13 +101,14 @@ export function Screen({
           </Inline>
         )}
         <ScrollView
+          ref={scroller}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content]}
         >
           {tab && <Inline style={styles.top}>{heading}</Inline>}
           {children}
         </ScrollView>
-        {focused && <NoticeBar />}
+        <NoticeBar shown={focused} onTab={tab} />
         {footer ? (
           <View style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}>
             <Stack gap={10} style={column}>

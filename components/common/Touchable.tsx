@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { onKeys } from './keys';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress(): unknown;
@@ -16,17 +17,11 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
 /** Anything that can be pressed: large enough for a thumb, and it shows the press. */
 export function Touchable({ role = 'button', style, onPress, ...rest }: Props) {
   // In a browser only a button answers the space bar by itself.
-  const keys = role !== 'button' && {
-    onKeyDown(event: KeyboardEvent) {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      onPress();
-    },
-  };
+  const keys = role !== 'button' && onKeys({ ' ': () => void onPress() });
   return (
     <Pressable
       {...rest}
-      {...(keys as object)}
+      {...keys}
       role={role}
       onPress={() => onPress()}
       style={({ pressed, hovered }) => [

@@ -5,7 +5,7 @@ import type { IconName } from './Icon';
 export const BREAK_LOOK: Record<Break['type'], { icon: IconName; tone: Tone }> =
   {
     comfort: { icon: 'coffee', tone: 'comfort' },
-    meal: { icon: 'pie-chart', tone: 'meal' },
+    meal: { icon: 'cutlery', tone: 'meal' },
   };
 
 export const breakTypeOptions = (testID: string) =>

@@ -114,6 +114,7 @@ export function BreakSheet({
     <Sheet
       title={isNew ? 'Add break' : 'Edit break'}
       onClose={onClose}
+      onSubmit={save}
       footer={
         <>
           {start !== undefined && (

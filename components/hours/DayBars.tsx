@@ -36,6 +36,10 @@ export function DayBars({ range, timelines, isOver }: Props) {
     ...[...byDate.values()].map((day) => sumTotals(day).worked),
   );
 
+  const barFor = (day: Timeline[]) => ({
+    width: `${(100 * sumTotals(day).worked) / longest}%` as const,
+  });
+
   return (
     <Card>
       <Paged key={range.from} items={datesIn(range)} size={DAYS_AT_A_TIME}>
@@ -53,13 +57,8 @@ export function DayBars({ range, timelines, isOver }: Props) {
                   {formatDate(date, 'short', locale)}
                 </Text>
                 <Fill min={40} style={styles.track}>
-                  <View
-                    style={[
-                      styles.bar,
-                      !day.every(isOver) && styles.planned,
-                      { width: `${(100 * worked) / longest}%` },
-                    ]}
-                  />
+                  <View style={[styles.bar, styles.planned, barFor(day)]} />
+                  <View style={[styles.bar, barFor(day.filter(isOver))]} />
                 </Fill>
                 <Text variant="label" muted={!worked} style={styles.total}>
                   {day.length ? formatDuration(worked) : 'Off'}
@@ -83,5 +82,5 @@ const useStyles = themedStyles((colors) => ({
   total: { minWidth: scaled(64), textAlign: 'right' },
   track: { borderRadius: 6, backgroundColor: colors.inset },
   bar: { height: 12, borderRadius: 6, backgroundColor: colors.accent.text },
-  planned: { opacity: 0.35 },
+  planned: { position: 'absolute', opacity: 0.35 },
 }));

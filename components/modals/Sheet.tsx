@@ -11,19 +11,28 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';
 import { IconButton } from '../common/Button';
+import { submitOnEnter } from '../common/keys';
 import { Fill, Inline, Stack } from '../common/Layout';
 import { Text } from '../common/Text';
 
 interface Props {
   title: string;
   onClose(): void;
+  onSubmit?(): unknown;
   footer?: ReactNode;
   testID?: string;
   children: ReactNode;
 }
 
 /** A bottom sheet on a phone and a centred dialog on a wider screen, open while it is drawn. */
-export function Sheet({ title, onClose, footer, testID, children }: Props) {
+export function Sheet({
+  title,
+  onClose,
+  onSubmit,
+  footer,
+  testID,
+  children,
+}: Props) {
   const styles = useStyles();
   const { wide } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
@@ -51,6 +60,7 @@ export function Sheet({ title, onClose, footer, testID, children }: Props) {
         <View
           testID={testID}
           onAccessibilityEscape={onClose}
+          {...submitOnEnter(onSubmit)}
           style={[
             styles.sheet,
             wide ? styles.dialog : { paddingBottom: bottom },

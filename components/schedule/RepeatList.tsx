@@ -33,12 +33,14 @@ export function RepeatList() {
                   : every
               }
             >
-              <Button
-                testID="stop-repeat"
-                kind="danger"
-                label="Stop"
-                onPress={() => dispatch(orExplain(stopRepeat(repeat.id)))}
-              />
+              {last !== today && (
+                <Button
+                  testID="stop-repeat"
+                  kind="danger"
+                  label="Stop"
+                  onPress={() => dispatch(orExplain(stopRepeat(repeat.id)))}
+                />
+              )}
             </Row>
           );
         })}

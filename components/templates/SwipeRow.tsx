@@ -36,10 +36,12 @@ export function SwipeRow({ actions, onSwipe, children }: SwipeRowProps) {
           }}
           {...{ tabIndex: -1 }}
         >
-          <Icon name={icon} tone={tone} />
-          <Text variant="tag" tone={tone}>
-            {label}
-          </Text>
+          <View style={styles.face}>
+            <Icon name={icon} tone={tone} />
+            <Text variant="tag" tone={tone}>
+              {label}
+            </Text>
+          </View>
         </RectButton>
       ))}
     </View>
@@ -63,11 +65,11 @@ export function SwipeRow({ actions, onSwipe, children }: SwipeRowProps) {
 const useStyles = themedStyles(() => ({
   root: { flexGrow: 0 },
   actions: { flexDirection: 'row', gap: 8, paddingLeft: 8 },
+  face: { gap: 4, alignItems: 'center' },
   action: {
     minWidth: 72,
     padding: 8,
-    gap: 4,
-    alignItems: 'center',
+
     justifyContent: 'center',
     borderRadius: 16,
   },

@@ -24,12 +24,13 @@ export function TemplateFields({
         onChangeText={(name) => change({ name })}
       />
       <Field label="Weekdays">
-        <Inline wrap gap={6} role="group" aria-label="Weekdays">
+        <Inline wrap gap={1} role="group" aria-label="Weekdays">
           {weekdaysFrom(locale.firstWeekday).map((day) => (
             <Chip
               key={day}
               testID={`weekday-${day}`}
               role="checkbox"
+              fit="equal"
               label={formatWeekday(day, locale)}
               name={formatWeekday(day, locale, 'weekdayLong')}
               checked={weekdays.includes(day)}

@@ -19,7 +19,7 @@ export function AlertBanner({ needed }: { needed: boolean }) {
         tone="error"
         icon="bell-off"
         title="Alerts are off"
-        text="The countdown still runs, but nothing will ring until you allow notifications."
+        text="The countdown still runs. Allow notifications to be told of each break."
       >
         <PermissionButton />
       </Banner>

@@ -1,21 +1,29 @@
 import { StyleSheet } from 'react-native';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppSelector } from '@/hooks/useStore';
+import type { AlertService } from '@/services/interfaces/alerts';
 import { alertsHere, isSetOnPhone, ringsHere } from '@/store/selectors/today';
 import { Icon, type IconName } from '../common/Icon';
 import { Inline, Stack } from '../common/Layout';
 import { Text } from '../common/Text';
 import type { ShiftProps } from './CountdownCard';
 
-const KEEP = { tab: ' Keep this tab open.', app: ' Keep Kettletime running.' };
+const KEEP = { tab: 'Keep this tab open.', app: 'Keep Kettletime running.' };
+const OPEN_LATER =
+  'Open Kettletime the day before or on the day to set break alerts.';
 
-const HERE = {
-  set: 'Alerts are set.',
-  unset: 'Not all of this shift’s alerts are set.',
-  reminder:
-    'Open Kettletime the day before or on the day to set break alerts. A reminder is set for the start.',
-  later: 'Open Kettletime the day before or on the day to set break alerts.',
-};
+function describe(
+  here: ReturnType<typeof alertsHere>,
+  needs: AlertService['needs'],
+) {
+  if (here === 'unset') return 'Alerts are not set yet.';
+  if (here === 'set')
+    return `Alerts are set. ${needs ? KEEP[needs] : ''}`.trim();
+  if (needs) return `Alerts will be set the day before. ${KEEP[needs]}`;
+  return here === 'reminder'
+    ? `${OPEN_LATER} A reminder is set for the start.`
+    : OPEN_LATER;
+}
 
 /** Says whether this shift will ring, here and on the phone. */
 export function AlertState({ timeline, now }: ShiftProps) {
@@ -48,7 +56,7 @@ export function AlertState({ timeline, now }: ShiftProps) {
           good={here === 'set'}
           text={
             rings
-              ? HERE[here] + (alerts.needs ? KEEP[alerts.needs] : '')
+              ? describe(here, alerts.needs)
               : 'Saved on another device, so it won’t ring here.'
           }
         />

@@ -4,7 +4,7 @@ import { useColors } from '@/contexts/ThemeContext';
 import { DAY, HOUR, MINUTE, type Instant } from '@/domain/calendar';
 import { countOf, formatCountdown, formatDuration } from '@/domain/format';
 import type { Tone } from '@/domain/palette';
-import type { Phase } from '@/domain/shift/phase';
+import { countdownLead, type Phase } from '@/domain/shift/phase';
 import type { Timeline } from '@/domain/shift/timeline';
 import { progressAt } from '@/domain/shift/totals';
 import { useAppSelector } from '@/hooks/useStore';
@@ -33,6 +33,9 @@ export function CountdownRing(props: Props) {
       <Arc {...props} />
       {'until' in phase ? (
         <>
+          <Text tone={props.tone} allowFontScaling={false} style={styles.lead}>
+            {countdownLead(phase)}
+          </Text>
           <Digits until={phase.until} />
           <Progress {...props} />
         </>
@@ -92,7 +95,7 @@ function Digits({ until }: { until: Instant }) {
 function Progress({ timeline, phase }: Props) {
   const mode = useProgressMode();
   const text = useTicking((now) => {
-    if (phase.kind === 'before') return 'until your shift';
+    if (phase.kind === 'before') return 'Not started';
     return mode === 'percent'
       ? `Shift ${Math.floor(progressAt(timeline, now) * 100 + 1e-9)}% done`
       : `${formatDuration(Math.max(0, Math.ceil((timeline.end - now) / MINUTE)))} left in shift`;
@@ -117,7 +120,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  digits: { fontVariant: ['tabular-nums'], letterSpacing: -1.5, marginTop: 12 },
+  digits: { fontVariant: ['tabular-nums'], letterSpacing: -1.5 },
+  lead: font('SemiBold', 16, 20, { fixed: true }),
   short: font('Bold', 60, 68, { fixed: true }),
   long: font('Bold', 45, 56, { fixed: true }),
   progress: font('SemiBold', 14, 20, { fixed: true }),

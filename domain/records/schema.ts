@@ -62,7 +62,7 @@ const version = { id: token, updatedAt: instant, deviceId: token };
 
 /** What every record has, whatever its kind. With `deletedAt` it is a tombstone. */
 const EnvelopeSchema = v.looseObject({
-  kind: token,
+  kind: v.pipe(token, v.regex(/^[a-z]/)),
   ...version,
   deletedAt: v.optional(instant),
 });
@@ -71,7 +71,7 @@ const TombstoneSchema = v.looseObject({
   ...EnvelopeSchema.entries,
   deletedAt: instant,
   date: v.optional(isoDate),
-  /** Left by Undo: it takes back a change to a repeat's day, not the day. */
+  /** It takes back a change to a repeat's day, not the day. */
   reverted: v.optional(v.boolean()),
 });
 

@@ -45,6 +45,12 @@ export const tombstoneFor = (record: AnyRecord, now: Instant): Tombstone => ({
   date: dateOf(record),
 });
 
+/** A tombstone that takes a record back. If that was a repeat's day, the day stands again. */
+export const reversalOf = (record: AnyRecord, now: Instant): Tombstone => ({
+  ...tombstoneFor(record, now),
+  reverted: true,
+});
+
 /** The same on every device, so that two of them never make one day twice. */
 export const repeatDayId = (repeatId: string, date: IsoDate) =>
   `${repeatId}_${date}`;

@@ -72,15 +72,17 @@ export function nextEventName(phase: Phase) {
   }
 }
 
+/** The words before a countdown. */
+export const countdownLead = (phase: Exclude<Phase, { kind: 'finished' }>) =>
+  phase.kind === 'working' && phase.next
+    ? 'Break in'
+    : { before: 'Starts in', working: 'Ends in', break: 'Back in' }[phase.kind];
+
 /** "Break in 42m", for a menu bar or a tab's title; and when that text changes. */
 export function shortCountdown(timelines: Timeline[], moment: Moment) {
   const timeline = focusAt(timelines, moment);
   const phase = timeline && phaseAt(timeline, moment.now);
   if (!phase || phase.kind === 'finished') return undefined;
-  const lead =
-    phase.kind === 'working' && phase.next
-      ? 'Break'
-      : { before: 'Starts', working: 'Ends', break: 'Back' }[phase.kind];
   const minutes = Math.ceil((phase.until - moment.now) / MINUTE);
   const days = Math.floor(minutes / 1440);
   const [shown, least] =
@@ -88,7 +90,7 @@ export function shortCountdown(timelines: Timeline[], moment: Moment) {
       ? [`${days}d`, days * 1440]
       : [formatShortDuration(minutes), minutes];
   return {
-    text: `${lead} in ${shown}`,
+    text: `${countdownLead(phase)} ${shown}`,
     changesAt: phase.until - (least - 1) * MINUTE,
   };
 }

@@ -1,163 +1,86 @@
-import { allowsBreaks, type Tier } from '../entitlement';
-import type { Break, Plan, Shift, Template } from '../records/schema';
 import { createDiary } from '../shift/diary';
-import { newShift, reviseShift } from '../shift/editing';
-import { copyPlan, placeBreaks, planProblems, sameHours } from '../shift/plan';
 import { statusAt, timelineOf, type Timeline } from '../shift/timeline';
-import type { Moment } from '../zones';
-import type { FoundShift, Reading } from './reading';
+import {
+  asNew,
+  asUpdate,
+  slotOf,
+  type ImportContext,
+  type ImportRow,
+} from './importRows';
+import type { Reading } from './reading';
 
-/** What Confirm would do with one shift that was found. */
-export interface ImportRow {
-  shift: Shift;
-  outcome: 'new' | 'update' | 'same' | 'overlap';
-  /** The shift in its way. */
-  other?: Timeline;
-  /** A template with the same hours, whose breaks are on offer. */
-  template?: Template;
-  /** Breaks that the free plan leaves out. */
-  overLimit: number;
-  /** Stored breaks that the new hours leave no room for. */
-  outside: number;
-}
+const isPlanned = (timeline: Timeline, { moment }: ImportContext) =>
+  statusAt(timeline, moment.now) === 'planned';
 
-export interface ImportContext {
-  /** The shifts around the dates found, and any with an ID that was found. */
-  existing: Timeline[];
-  templates: Template[];
-  /** IDs of templates whose breaks the person has turned down. */
-  declined: string[];
-  /** Whether a planned shift gives way to one that overlaps it. */
-  replace: boolean;
-  tier: Tier;
-  moment: Moment;
-  newId: () => string;
-}
-
-const slotOf = (shift: FoundShift) =>
-  `${shift.date} ${shift.startMinutes} ${shift.endMinutes}`;
-
-/** Equal for two shifts that a person could not tell apart. */
-const fingerprint = (shift: Shift) =>
-  JSON.stringify([
-    slotOf(shift),
-    shift.name,
-    placeBreaks(shift).map(({ item, from, to }) => [
-      from,
-      to,
-      item.type,
-      item.paid,
-    ]),
-  ]);
-
-function breaksThatFit(plan: Plan) {
-  const faulty = planProblems(plan).map((p) => 'item' in p && p.item);
-  return plan.breaks.filter((item) => !faulty.includes(item));
-}
-
-const withinLimit = (breaks: Break[], tier: Tier) =>
-  allowsBreaks(tier, breaks.length)
-    ? breaks
-    : [breaks.reduce((a, b) => (b.lengthMinutes > a.lengthMinutes ? b : a))];
-
-function asNew(found: FoundShift, context: ImportContext): ImportRow {
-  const { templates, declined, tier, moment, newId } = context;
-  // Kettletime's own export carries its zone, and says exactly which breaks there are.
-  const template =
-    found.breaks.length === 0 && !found.zone
-      ? templates.find((t) => t.breaks.length > 0 && sameHours(t, found))
-      : undefined;
-  const used =
-    template && !declined.includes(template.id) ? template : undefined;
-  const wanted = used ? copyPlan(used, newId).breaks : found.breaks;
-  const breaks = withinLimit(wanted, tier);
-  const shift: Shift = {
-    ...newShift(found.id ?? newId(), found.date, { ...found, breaks }, moment),
-    name: found.name ?? used?.name,
-    templateId: used?.id,
-    status: found.status ?? 'planned',
-    finishSec: found.finishSec,
-    zone: found.zone ?? moment.zone,
-  };
-  const overLimit = wanted.length - breaks.length;
-  return { shift, outcome: 'new', template, overLimit, outside: 0 };
-}
-
-function asUpdate(
-  found: FoundShift,
-  stored: Shift,
-  { tier, moment }: ImportContext,
-): ImportRow {
-  const revised = (breaks: Break[]): Shift => ({
-    ...reviseShift(stored, { ...found, breaks }, moment),
-    name: found.name ?? stored.name,
-  });
-  const row = { outcome: 'update', overLimit: 0, outside: 0 } as const;
-  const kept = breaksThatFit({ ...found, breaks: stored.breaks });
-  const wanted = found.breaks.length > 0 ? found.breaks : kept;
-  const backOn = stored.status === 'cancelled' && found.status !== 'cancelled';
-  if (!backOn && fingerprint(revised(wanted)) === fingerprint(stored)) {
-    return { ...row, shift: stored, outcome: 'same' };
-  }
-  if (wanted === kept) {
-    const outside = stored.breaks.length - kept.length;
-    return { ...row, shift: revised(kept), outside };
-  }
-  const breaks = withinLimit(wanted, tier);
-  const overLimit = wanted.length - breaks.length;
-  return { ...row, shift: revised(breaks), overLimit };
-}
-
-/** Sets what was read beside what is stored, so that importing again never doubles. */
-export function previewImport(reading: Reading, context: ImportContext) {
-  const { existing, moment } = context;
-  const live = existing.filter(({ shift }) => shift.status !== 'cancelled');
-  const isPlanned = (t: Timeline) => statusAt(t, moment.now) === 'planned';
-  const foundIds = new Set(reading.shifts.map(({ id }) => id));
-  const withdrawn = new Set(
-    reading.withdrawn.filter((id) => !foundIds.has(id)),
-  );
-  const cancelled = new Set(
-    live.filter((t) => withdrawn.has(t.shift.id) && isPlanned(t)),
-  );
-  const unclaimed = live.filter(
-    (t) => !foundIds.has(t.shift.id) && !cancelled.has(t),
-  );
-  const byId = new Map(existing.map(({ shift }) => [shift.id, shift]));
-  const bySlot = new Map(unclaimed.map(({ shift }) => [slotOf(shift), shift]));
-
-  const drafts = reading.shifts.map((found) => {
-    const stored = byId.get(found.id ?? '') ?? bySlot.get(slotOf(found));
-    return stored ? asUpdate(found, stored, context) : asNew(found, context);
-  });
-  const outcomes = new Map(drafts.map((row) => [row.shift.id, row.outcome]));
-  const diary = createDiary(
-    live.filter(
-      (t) => outcomes.get(t.shift.id) !== 'update' && !cancelled.has(t),
-    ),
-  );
-  const givesWay = (t: Timeline) => isPlanned(t) && !outcomes.has(t.shift.id);
-
+/** Gives each row its place among the shifts that are `staying`, or names what is in its way. */
+function place(
+  drafts: ImportRow[],
+  staying: Timeline[],
+  context: ImportContext,
+) {
+  const diary = createDiary(staying);
+  const imported = new Set(drafts.map(({ shift }) => shift.id));
+  const givesWay = (t: Timeline) =>
+    isPlanned(t, context) && !imported.has(t.shift.id);
+  const replaced = new Set<Timeline>();
   let replaceable = false;
+
   const rows = drafts.map((row): ImportRow => {
     if (row.outcome === 'same') return row;
-    const timeline = timelineOf(row.shift, moment);
-    const others = diary.overlapping(timeline).filter((t) => !cancelled.has(t));
+    const timeline = timelineOf(row.shift, context.moment);
+    const others = diary.overlapping(timeline).filter((t) => !replaced.has(t));
     if (others.length > 0) {
       replaceable ||= others.every(givesWay);
       if (!context.replace || !others.every(givesWay)) {
         return { ...row, outcome: 'overlap', other: others[0] };
       }
-      others.forEach((other) => cancelled.add(other));
+      others.forEach((other) => replaced.add(other));
     }
     diary.add(timeline);
     return row;
   });
+  return { rows, replaced, replaceable };
+}
+
+/** Sets what was read beside what is stored, so that importing again never doubles. */
+export function previewImport(reading: Reading, context: ImportContext) {
+  const { existing } = context;
+  const foundIds = new Set(reading.shifts.map(({ id }) => id));
+  const goneIds = new Set(reading.withdrawn.filter((id) => !foundIds.has(id)));
+  const isWithdrawn = (t: Timeline) =>
+    goneIds.has(t.shift.id) && isPlanned(t, context);
+  const live = existing.filter(
+    (t) => t.shift.status !== 'cancelled' && !isWithdrawn(t),
+  );
+  const byId = new Map(existing.map(({ shift }) => [shift.id, shift]));
+  const bySlot = new Map(
+    live
+      .filter(({ shift }) => !foundIds.has(shift.id))
+      .map(({ shift }) => [slotOf(shift), shift]),
+  );
+
+  const drafts = reading.shifts.map((found) => {
+    const stored = byId.get(found.id ?? '') ?? bySlot.get(slotOf(found));
+    return stored ? asUpdate(found, stored, context) : asNew(found, context);
+  });
+  const moving = new Set(
+    drafts.filter((row) => row.outcome === 'update').map((row) => row.shift.id),
+  );
+  const hoped = place(
+    drafts,
+    live.filter((t) => !moving.has(t.shift.id)),
+    context,
+  );
+  // A shift that can't move stays where it was, so then no old place counts as free.
+  const stuck = hoped.rows.some((row) => row.other && moving.has(row.shift.id));
+  const { rows, replaced, replaceable } = stuck
+    ? place(drafts, live, context)
+    : hoped;
 
   return {
     rows,
     /** Stored shifts that Confirm cancels. */
-    cancelled: [...cancelled],
+    cancelled: [...existing.filter(isWithdrawn), ...replaced],
     replaceable,
   };
 }

@@ -11,7 +11,7 @@ import { adjustShift, applyTemplate } from './shifts';
 export const runCommand =
   (command: Command): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    dispatch(todayRequested());
+    dispatch(todayRequested({ closePages: command.type === 'open' }));
     if (command.type === 'open') return;
     if (command.type !== 'use-template') {
       return dispatch(adjustShift(command.shiftId, command));

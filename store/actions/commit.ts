@@ -1,5 +1,5 @@
-import type { AnyRecord, Tombstone } from '@/domain/records/schema';
-import { nextStamp, refOf, tombstoneFor } from '@/domain/records/versions';
+import type { AnyRecord } from '@/domain/records/schema';
+import { nextStamp, refOf, reversalOf } from '@/domain/records/versions';
 import { reasonFor, Refusal } from '@/domain/refusal';
 import type { Thunk } from '..';
 import { edited } from '../events';
@@ -15,11 +15,8 @@ const prepare =
     const undo: AnyRecord[] = [];
     const stamped = records.map((record) => {
       const entry = ledger.entry(refOf(record));
-      const nothing: Tombstone = {
-        ...tombstoneFor(record, now),
-        reverted: true,
-      };
-      undo.push((entry && findStored(shelves, entry)) ?? nothing);
+      const stored = entry && findStored(shelves, entry);
+      undo.push(stored ?? reversalOf(record, now));
       const previous = Math.max(record.updatedAt, entry?.updatedAt ?? 0);
       const updatedAt = nextStamp(now, previous);
       return { ...record, updatedAt, deviceId: local.deviceId };

@@ -1,7 +1,5 @@
 import { monthsIn, type DateRange } from '@/domain/calendar';
-import type { Timeline } from '@/domain/shift/timeline';
 import type { Thunk } from '..';
-import { selectRota, timelinesIn } from '../selectors/shifts';
 
 export const isRangeLoaded =
   (range: DateRange): Thunk<boolean> =>
@@ -14,11 +12,3 @@ export const loadRange =
   (range: DateRange): Thunk<Promise<void>> =>
   (_dispatch, _getState, { ledger }) =>
     ledger.loadShelves(monthsIn(range));
-
-/** The shifts in a range, read from storage if need be. */
-export const fetchTimelines =
-  (range: DateRange): Thunk<Promise<Timeline[]>> =>
-  async (dispatch, getState) => {
-    await dispatch(loadRange(range));
-    return timelinesIn(selectRota(getState()), range);
-  };

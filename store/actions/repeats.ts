@@ -6,7 +6,7 @@ import {
   type Repeat,
   type Shift,
 } from '@/domain/records/schema';
-import { tombstoneFor } from '@/domain/records/versions';
+import { reversalOf, tombstoneFor } from '@/domain/records/versions';
 import { Refusal } from '@/domain/refusal';
 import {
   firstOpenDate,
@@ -110,7 +110,7 @@ export function stoppingRecords(
   const changedDays = storedFrom(rota, date ?? firstRecentDate(moment))
     .filter(({ repeatId }) => repeatId === repeat.id)
     .filter((shift) => timelineOf(shift, moment).start > moment.now)
-    .map((shift) => tombstoneFor(shift, moment.now));
+    .map((shift) => reversalOf(shift, moment.now));
   return { from, records: [stopFrom(repeat, from), ...changedDays] };
 }
 
@@ -165,7 +165,7 @@ export const saveFromDayOn =
     const { records, note } = fitRepeats(state, [
       replanFrom(repeat, date, plan, moment.zone),
     ]);
-    const rejoin = { ...tombstoneFor(draft, moment.now), reverted: true };
+    const rejoin = reversalOf(draft, moment.now);
     const day = formatDate(date, 'short', selectLocale(state));
     const text = `“${name}” changed from ${day} on.${note}`;
     await dispatch(commit([...records, rejoin], text));

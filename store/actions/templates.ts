@@ -1,19 +1,19 @@
 import type { Template } from '@/domain/records/schema';
 import { tombstoneFor } from '@/domain/records/versions';
 import { Refusal } from '@/domain/refusal';
-import { erasFrom, lastDateOf } from '@/domain/repeats/days';
+import { erasFrom } from '@/domain/repeats/days';
 import {
   firstOpenDate,
   followPattern,
   planOf,
   replanFrom,
-  stopFrom,
   weeklyPattern,
 } from '@/domain/repeats/eras';
-import { addDays } from '@/domain/calendar';
+
 import { orderedBreaks } from '@/domain/shift/plan';
 import type { RootState, Thunk } from '..';
 import {
+  findWeeklyRepeat,
   selectMoment,
   selectRepeats,
   selectTemplates,
@@ -30,7 +30,7 @@ import {
   type RepeatChange,
 } from './repeats';
 
-/** The repeats with coming days from this template. Its weekly one has the template's ID. */
+/** The repeats with coming days from this template. */
 const repeatsUsing = (state: RootState, { id }: Template) =>
   selectRepeats(state).filter((repeat) =>
     erasFrom(repeat, selectToday(state)).some(({ plans }) =>
@@ -52,7 +52,7 @@ function followTemplate(
   const stored = selectTemplates(state).find(({ id }) => id === template.id);
   const edited = content(stored) !== content(template);
   const using = repeatsUsing(state, template);
-  const running = using.find(({ id }) => id === template.id);
+  const running = findWeeklyRepeat(state, template.id);
 
   const changed = using
     .filter((repeat) => edited && repeat !== running)
@@ -62,9 +62,7 @@ function followTemplate(
     });
   if (weekly && (edited || !running)) {
     const base = repeatNamed(state, template.id, template.name);
-    const repeat = followPattern(base, weeklyPattern(template), moment, newId);
-    const last = running && lastDateOf(running);
-    changed.push(last ? stopFrom(repeat, addDays(last, 1)) : repeat);
+    changed.push(followPattern(base, weeklyPattern(template), moment, newId));
   }
 
   const stopped =

@@ -14,6 +14,7 @@ import type { ImportPreview } from '@/domain/transfer/preview';
 import type { Reading } from '@/domain/transfer/reading';
 import { todayAt } from '@/domain/zones';
 import type { Thunk } from '..';
+import type { Found } from '../selectors/importPreview';
 import { selectLocale } from '../selectors/records';
 import {
   around,
@@ -29,12 +30,6 @@ import { askForAlerts } from './permission';
 
 /** A repeat has no end, so an exported calendar holds this much of it. */
 const EXPORTED_REPEAT_DAYS = 365;
-
-/** What was read, and the months of the schedule that it bears on. These are loaded. */
-export interface Found {
-  reading: Reading;
-  months: DateRange[];
-}
 
 const withMonths =
   (reading: Reading): Thunk<Promise<Found>> =>

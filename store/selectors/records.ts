@@ -6,7 +6,7 @@ import {
   type Kind,
   type RecordOf,
 } from '@/domain/records/schema';
-import { erasFrom } from '@/domain/repeats/days';
+import { erasFrom, lastDateOf } from '@/domain/repeats/days';
 import { todayAt, type Moment } from '@/domain/zones';
 import type { RootState } from '..';
 import { shelfOf } from '../persistence/entries';
@@ -65,3 +65,9 @@ export const selectRunningRepeats = createSelector(
   selectToday,
   (repeats, today) => repeats.filter((r) => erasFrom(r, today).length > 0),
 );
+
+/** A template's weekly repeat, which has its ID, unless that has been given an end. */
+export const findWeeklyRepeat = (state: RootState, templateId?: string) =>
+  selectRepeats(state).find(
+    (repeat) => repeat.id === templateId && !lastDateOf(repeat),
+  );
