@@ -26,7 +26,11 @@ export function createBillingStandIn(chosen = {}) {
     restore: () => answer(entitlement),
     getEntitlement: () => answer(entitlement),
   };
-  const entitlement = () => ({ tier: billing.tier, expiresAt: billing.expiresAt, lastVerified: 1 });
+  const entitlement = () => ({
+    tier: billing.tier,
+    expiresAt: billing.expiresAt,
+    lastVerified: 1,
+  });
 
   async function answer(give) {
     await billing.delay;

@@ -1,4 +1,10 @@
-import { compareVersions, refOf, TOMBSTONE_LIFE, tombstoneExpires, versionOf } from '@/domain/records/versions';
+import {
+  compareVersions,
+  refOf,
+  TOMBSTONE_LIFE,
+  tombstoneExpires,
+  versionOf,
+} from '@/domain/records/versions';
 import { SyncError } from '@/services/interfaces/sync';
 
 const copy = (value) => JSON.parse(JSON.stringify(value));
@@ -15,7 +21,9 @@ export function createMemoryCloud(now = () => 0) {
 
     /** Puts anything in the list, as a faulty or newer release might. */
     inject(record) {
-      cloud.list = cloud.list.filter((item) => refOf(item.record) !== refOf(record));
+      cloud.list = cloud.list.filter(
+        (item) => refOf(item.record) !== refOf(record),
+      );
       cloud.list.push({ place: ++count, at: now(), record: copy(record) });
     },
 
@@ -27,10 +35,17 @@ export function createMemoryCloud(now = () => 0) {
         async pull(since = '0') {
           reach();
           cloud.list = cloud.list.filter(
-            ({ record, at }) => !(record.deletedAt && tombstoneExpires(record) && now() - at > TOMBSTONE_LIFE),
+            ({ record, at }) =>
+              !(
+                record.deletedAt &&
+                tombstoneExpires(record) &&
+                now() - at > TOMBSTONE_LIFE
+              ),
           );
           return {
-            records: cloud.list.filter(({ place }) => place > Number(since)).map(({ record }) => copy(record)),
+            records: cloud.list
+              .filter(({ place }) => place > Number(since))
+              .map(({ record }) => copy(record)),
             cursor: String(count),
             inventory: new Set(cloud.list.map(({ record }) => refOf(record))),
             pending: 0,
@@ -41,8 +56,14 @@ export function createMemoryCloud(now = () => 0) {
           if (link.refusing) throw new SyncError('refused');
           for (const record of records) {
             cloud.writes.push(record);
-            const held = cloud.list.find((item) => refOf(item.record) === refOf(record));
-            if (!held || compareVersions(versionOf(record), versionOf(held.record)) > 0) cloud.inject(record);
+            const held = cloud.list.find(
+              (item) => refOf(item.record) === refOf(record),
+            );
+            if (
+              !held ||
+              compareVersions(versionOf(record), versionOf(held.record)) > 0
+            )
+              cloud.inject(record);
           }
           for (const other of cloud.hinting ? hints : []) {
             if (other !== link && !other.offline) other.hint();

@@ -22,7 +22,10 @@ export function createTestDevice(world, options) {
   }
 
   function servicesFor(own) {
-    const alive = (task) => (...args) => (own.dead ? never() : task(...args));
+    const alive =
+      (task) =>
+      (...args) =>
+        own.dead ? never() : task(...args);
     const keep = (name) => (handler) => own.handlers[name].push(alive(handler));
     return {
       device: {
@@ -49,7 +52,11 @@ export function createTestDevice(world, options) {
         onCommand: keep('command'),
       },
       files: {
-        pick: async () => ({ name: 'file', bytes: device.file.length, text: async () => device.file }),
+        pick: async () => ({
+          name: 'file',
+          bytes: device.file.length,
+          text: async () => device.file,
+        }),
         share: async (_name, _type, text) => void (device.shared = text),
       },
       sounds: device.sounds,
@@ -80,15 +87,19 @@ export function createTestDevice(world, options) {
     ...rest,
 
     now: () => world.now + device.skew,
-    get dead() {
-      return run.dead;
-    },
+    isDead: () => run.dead,
     kill: () => void (run.dead = true),
-    /** Opens the app afresh, killing it first if it is running. */
-    async start() {
+    /** The services for a new run of the app. The last run is killed. */
+    newServices() {
       if (run) device.kill();
-      run = { dead: false, handlers: { visibility: [], reconnect: [], refresh: [], command: [] } };
-      Object.assign(device, startApp(servicesFor(run)));
+      run = {
+        dead: false,
+        handlers: { visibility: [], reconnect: [], refresh: [], command: [] },
+      };
+      return servicesFor(run);
+    },
+    async start() {
+      Object.assign(device, startApp(device.newServices()));
       await world.settle();
     },
     /** Raises one of the system's events: visibility, reconnect, refresh or command. */
@@ -101,7 +112,10 @@ export function createTestDevice(world, options) {
     state: () => device.store.getState(),
     /** Dispatches an action and waits for all that follows from it, or for the app's death. */
     async do(action) {
-      const result = await Promise.race([device.store.dispatch(action), world.settle()]);
+      const result = await Promise.race([
+        device.store.dispatch(action),
+        world.settle(),
+      ]);
       await world.settle();
       return result;
     },

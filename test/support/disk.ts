@@ -10,7 +10,11 @@ export function createDisk(pairs = []) {
     /** In characters. */
     capacity: Infinity,
     killAtWrite: Infinity,
-    used: () => [...disk.data].reduce((sum, [key, value]) => sum + key.length + value.length, 0),
+    used: () =>
+      [...disk.data].reduce(
+        (sum, [key, value]) => sum + key.length + value.length,
+        0,
+      ),
     watchers: new Map(),
 
     /** The storage of one run of the app, which stops answering once `run.dead`. */
@@ -26,19 +30,30 @@ export function createDisk(pairs = []) {
           if (disk.failing) throw new Error('The disk failed');
           write(item);
         }
-        disk.watchers.forEach((onChange, other) => other !== run && !other.dead && onChange());
+        disk.watchers.forEach(
+          (onChange, other) => other !== run && !other.dead && onChange(),
+        );
       }
       return {
         getAllKeys: async () => (run.dead ? never() : [...disk.data.keys()]),
         async multiGet(keys) {
           disk.reads += keys.length;
-          return run.dead ? never() : keys.map((key) => [key, disk.data.get(key) ?? null]);
+          return run.dead
+            ? never()
+            : keys.map((key) => [key, disk.data.get(key) ?? null]);
         },
         multiSet: (items) =>
           each(items, ([key, value]) => {
             const old = disk.data.get(key);
-            const growth = old === undefined ? key.length + value.length : value.length - old.length;
-            if (disk.capacity < Infinity && disk.used() + growth > disk.capacity) throw new Error('The disk is full');
+            const growth =
+              old === undefined
+                ? key.length + value.length
+                : value.length - old.length;
+            if (
+              disk.capacity < Infinity &&
+              disk.used() + growth > disk.capacity
+            )
+              throw new Error('The disk is full');
             disk.data.set(key, value);
           }),
         multiRemove: (keys) => each(keys, (key) => disk.data.delete(key)),

@@ -26,7 +26,9 @@ export function createWorld(start = '2027-01-12 08:00') {
       const end = typeof time === 'number' ? time : at(time);
       for (;;) {
         await world.settle();
-        const next = [...timers].reduce((a, b) => (b.due < a.due ? b : a), { due: Infinity });
+        const next = [...timers].reduce((a, b) => (b.due < a.due ? b : a), {
+          due: Infinity,
+        });
         if (next.due > end) break;
         world.now = Math.max(world.now, next.due);
         timers.delete(next);

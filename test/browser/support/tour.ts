@@ -2,7 +2,8 @@ import { THREE_BREAKS } from '.';
 
 export const TOUR_START = '2027-01-12 08:10';
 
-const ROTA = 'Next week\nMon 18 Jan 9-5\nTue 19 Jan 22:00–06:00\nWed off\nSat 23 Jan 0700-1900, lunch 12:30 30m unpaid\nSun 25:00-3';
+const ROTA =
+  'Next week\nMon 18 Jan 9-5\nTue 19 Jan 22:00–06:00\nWed off\nSat 23 Jan 0700-1900, lunch 12:30 30m unpaid\nSun 25:00-3';
 
 /** Goes through every screen and state, and calls `stop` with each one's name. */
 export async function tour(app, stop) {
@@ -18,7 +19,13 @@ export async function tour(app, stop) {
   await app.id('rest-break-place').selectOption('de');
   await stop('settings');
 
-  await app.addTemplate({ name: 'Nights', weekdays: [5, 6], start: '22:00', finish: '06:00', breaks: [{ at: '02:00', paid: false }] });
+  await app.addTemplate({
+    name: 'Nights',
+    weekdays: [5, 6],
+    start: '22:00',
+    finish: '06:00',
+    breaks: [{ at: '02:00', paid: false }],
+  });
   await app.plan({ date: '2027-01-11', start: '07:00', finish: '15:00' });
   await app.draft({ breaks: THREE_BREAKS });
   await stop('shift-editor');
@@ -26,7 +33,13 @@ export async function tour(app, stop) {
   await stop('break-editor');
   await app.tap('close-sheet', 'auto-schedule');
   await stop('auto-schedule');
-  await app.tap('close-sheet', 'save-as-template', 'weekday-1', 'weekday-2', 'weekday-3');
+  await app.tap(
+    'close-sheet',
+    'save-as-template',
+    'weekday-1',
+    'weekday-2',
+    'weekday-3',
+  );
   await app.fill({ 'template-name': 'Days' });
   await stop('save-template');
   await app.tap('save-template', 'back');
