@@ -37,7 +37,16 @@ const layer = (files, allowed, ...more) => ({
 });
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', '**/.expo', 'ios', 'android', 'test-results', 'dev/public'] },
+  {
+    ignores: [
+      '**/dist',
+      '**/.expo',
+      'ios',
+      'android',
+      'test-results',
+      'dev/public',
+    ],
+  },
   expo,
   {
     files: ['**/*.ts', '**/*.tsx'],
@@ -61,7 +70,8 @@ module.exports = defineConfig([
     ['domain', 'services', 'integrations'],
     interfacesOnly,
   ),
-  layer('{index.ts,desktop/**}', upTo('desktop')),
+  layer('index.ts', upTo('desktop')),
+  layer('desktop/**', upTo('desktop')),
   layer('dev/**', upTo('dev')),
   {
     files: ['**/*.js', '{test,bench,scripts}/**'],
