@@ -5,6 +5,7 @@ import { wrap } from '@/domain/calendar';
 import { onKeys } from './keys';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { scaled } from './type';
 
 export interface Option<Value> {
   value: Value;
