@@ -53,6 +53,10 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       'no-console': 'error',
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it.' },
+      ],
       // The compiler checks these, and knows about platform files.
       'import/no-unresolved': 'off',
       'import/namespace': 'off',

@@ -1,5 +1,7 @@
 import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Platform, View } from 'react-native';
 import { Provider } from 'react-redux';
@@ -18,6 +20,7 @@ export function createApp(services: Services) {
   const { store, ticker, onTodayRequested } = startApp(services);
   const context = { ...services, ticker };
   onTodayRequested(showToday);
+  void preventAutoHideAsync();
 
   return function App() {
     return (
@@ -36,11 +39,15 @@ function Shell() {
   const phase = useAppSelector((state) => state.status.storage.phase);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   // A browser swaps the font in when it arrives; a phone lays text out once.
-  const canDraw = Platform.OS === 'web' || fontsLoaded || fontError !== null;
+  const hasFonts = Platform.OS === 'web' || fontsLoaded || fontError !== null;
+  const ready = hasFonts && phase !== 'opening';
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
   return (
     <View style={useStyles().shell}>
       <StatusBar />
-      {canDraw && phase !== 'opening' && (
+      {ready && (
         <ErrorBoundary FallbackComponent={CrashView}>
           {phase === 'ready' ? (
             <Navigation />

@@ -19,6 +19,8 @@ export interface Locale {
   hour12: boolean;
   /** Monday is 1 and Sunday 7. */
   firstWeekday: number;
+  /** The system's own name for the Gregorian calendar, where it is not the standard one. */
+  gregorian?: string;
 }
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
@@ -92,14 +94,14 @@ const formatters = new Map<string, Intl.DateTimeFormat>();
 export function formatDate(
   date: IsoDate,
   style: keyof typeof DATE_STYLES,
-  { tag }: Locale,
+  { tag, gregorian = 'gregory' }: Locale,
 ) {
   const key = `${tag} ${style}`;
   const formatter =
     formatters.get(key) ??
     new Intl.DateTimeFormat(tag, {
       ...DATE_STYLES[style],
-      calendar: 'gregory',
+      calendar: gregorian,
       timeZone: 'UTC',
     });
   formatters.set(key, formatter);

@@ -13,8 +13,8 @@ import {
 export interface Moment {
   now: Instant;
   zone: string;
-  /** For each zone, a time when the device was still there. */
-  seenIn?: Record<string, Instant>;
+  /** Where and when the device last saw a shift finish. */
+  lastFinish?: { zone: string; at: Instant };
 }
 
 export const isZone = (zone: string) => IANAZone.create(zone).isValid;

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@/domain/calendar';
+import { DAY, HOUR, SECOND } from '@/domain/calendar';
 import { parseJson } from '@/domain/json';
 import { TOMBSTONE_LIFE, tombstoneExpires } from '@/domain/records/versions';
 import type { Device } from '@/services/interfaces/device';
@@ -16,8 +16,9 @@ import {
   type VersionFile,
 } from './versionFiles';
 
-/** Keeps a first sync of years of shifts within each pull's time limit. */
-const READS_PER_PULL = 500;
+/** A first sync of years of shifts comes in parts, each within a pull's time limit. */
+const READS_PER_PULL = 100;
+const TIME_FOR_READS = 10 * SECOND;
 /** A removal can outrun the file that replaces it, so the new one gets a head start. */
 const SUPERSEDED_LIFE = HOUR;
 
@@ -69,7 +70,9 @@ export function createFolderStore(
 
   async function pull(since = '') {
     await survey();
-    const inventory = new Set(records.keys());
+    const inventory = new Map<string, number>();
+    records.forEach((files, ref) => inventory.set(ref, files[0]!.updatedAt));
+    const deadline = now() + TIME_FOR_READS;
     const groups = [...records.values()];
     const seen = new Set(since.split(' '));
     const found: unknown[] = [];
@@ -78,7 +81,7 @@ export function createFolderStore(
 
     async function read(file: VersionFile) {
       const text =
-        found.length < READS_PER_PULL
+        found.length < READS_PER_PULL && now() < deadline
           ? await folder.read(file.name).catch(() => undefined)
           : undefined;
       const content = parseJson(text ?? '');

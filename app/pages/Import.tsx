@@ -48,7 +48,11 @@ export function Import({ route }: ScreenProps<'Import'>) {
           />
           <Button
             testID="import-confirm"
-            label={changes ? `Confirm ${countOf(changes, 'shift')}` : 'Confirm'}
+            label={
+              changes
+                ? `Confirm ${countOf(changes, preview?.cancelled.length ? 'change' : 'shift')}`
+                : 'Confirm'
+            }
             busy={action.busy}
             disabled={!pasted.current || !(changes || preview?.rows.length)}
             onPress={() =>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { useColors } from '@/contexts/ThemeContext';
 import type { Tone } from '@/domain/palette';
 import { Icon, type IconName } from './Icon';
@@ -59,6 +59,12 @@ export function ErrorLine({
   text?: string;
   testID?: string;
 }) {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (text && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
   if (!text) return null;
   return (
     <Inline role="alert" aria-live="polite" gap={8} style={styles.top}>

@@ -17,6 +17,8 @@ interface ButtonProps extends Props {
   grow?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  once?: boolean;
+  accessibilityHint?: string;
 }
 
 export function Button({

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { useIsCurrent } from '@/hooks/useIsCurrent';
@@ -124,7 +124,7 @@ export function Screen({
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   // A browser would let the Tab key into a tab that is only covered.
-  behind: { display: 'none' },
+  behind: { display: Platform.OS === 'web' ? 'none' : 'flex' },
   column: {
     width: '100%',
     maxWidth: 640,

@@ -21,7 +21,7 @@ function SystemPicker<Value extends string | number>({
   return (
     <Picker
       testID={testID}
-      aria-label={label}
+      accessibilityLabel={label}
       selectedValue={value}
       // A browser hands back text, whatever the value was.
       onValueChange={(_, index) => onChange(options[index]!.value)}
@@ -52,6 +52,7 @@ function WheelSelect<Value extends string | number>(props: Props<Value>) {
         testID={testID}
         kind="secondary"
         icon="chevron-down"
+        accessibilityHint={label}
         label={options.find((option) => option.value === value)?.label ?? label}
         onPress={() => setTurned(value)}
       />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,16 +6,26 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { isStrayTap } from './doubleTap';
 import { onKeys } from './keys';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress(): unknown;
+  /** A double tap counts as one press. */
+  once?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** Anything that can be pressed: large enough for a thumb, and it shows the press. */
-export function Touchable({ role = 'button', style, onPress, ...rest }: Props) {
+export function Touchable({
+  role = 'button',
+  style,
+  onPress,
+  once = false,
+  ...rest
+}: Props) {
+  const control = `${useId()} ${rest.testID}`;
   // In a browser only a button answers the space bar by itself.
   const keys = role !== 'button' && onKeys({ ' ': () => void onPress() });
   return (
@@ -23,7 +33,7 @@ export function Touchable({ role = 'button', style, onPress, ...rest }: Props) {
       {...rest}
       {...keys}
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => isStrayTap(control, once, event) || onPress()}
       style={({ pressed, hovered }) => [
         styles.target,
         style,

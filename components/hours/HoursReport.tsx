@@ -30,7 +30,9 @@ export function HoursReport({ range }: { range: DateRange }) {
   const finished = timelines.filter(isOver);
   const totals = sumTotals(finished);
   const toCome = sumTotals(timelines).worked - totals.worked;
-  const clearedTo = cleared && wallClock(cleared.through, zone).date;
+  const clearedTo =
+    cleared.length > 0 &&
+    wallClock(Math.max(...cleared.map(({ through }) => through)), zone).date;
 
   return (
     <>

@@ -35,7 +35,7 @@ export function Sheet({
 }: Props) {
   const styles = useStyles();
   const { wide } = useLayout();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -49,7 +49,11 @@ export function Sheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, wide && styles.centred, { paddingTop: top + 16 }]}
+        style={[
+          styles.scrim,
+          wide && styles.centred,
+          { paddingTop: top + 16, paddingLeft: left, paddingRight: right },
+        ]}
       >
         <View
           style={StyleSheet.absoluteFill}
@@ -63,7 +67,8 @@ export function Sheet({
           {...submitOnEnter(onSubmit)}
           style={[
             styles.sheet,
-            wide ? styles.dialog : { paddingBottom: bottom },
+            wide && styles.dialog,
+            wide ? { marginBottom: bottom + 16 } : { paddingBottom: bottom },
           ]}
         >
           <Inline style={styles.header}>
@@ -105,7 +110,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: 20,
     backgroundColor: colors.card,
   },
-  dialog: { width: 520, marginBottom: 16, borderRadius: 20 },
+  dialog: { width: 520, borderRadius: 20 },
   header: {
     paddingLeft: 20,
     paddingRight: 8,

@@ -90,6 +90,7 @@ export function MonthGrid({ from, to, on, chosen, testID, onPress }: Props) {
   );
 }
 
+/** Just under a seventh: at exactly that, rounding on a phone can wrap the last day. */
 const SEVENTH = 14.28;
 
 const useStyles = themedStyles((colors) => ({

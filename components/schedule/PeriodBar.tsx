@@ -13,13 +13,8 @@ export function PeriodBar({
   const { unit, label, step } = period;
   return (
     <Inline wrap gap={0}>
-      <Fill min={130}>
-        <Text
-          testID={`${testID}-period`}
-          variant="heading"
-          level={2}
-          aria-live="polite"
-        >
+      <Fill min={130} aria-live="polite">
+        <Text testID={`${testID}-period`} variant="heading" level={2}>
           {label}
         </Text>
       </Fill>

@@ -8,7 +8,7 @@ const BUTTONS = {
   'start-now': { testID: 'break-now', label: 'Break now' },
   'end-break': { testID: 'end-break', label: 'End break' },
   postpone: { testID: 'postpone-break', label: '5 min later' },
-  skip: { testID: 'skip-break', label: 'Skip it' },
+  skip: { testID: 'skip-break', label: 'Skip it', once: true },
 };
 
 export function BreakActions({ timeline, now }: ShiftProps) {

@@ -43,8 +43,8 @@ export function ImportChoices({
           {replaceable && (
             <Toggle
               testID="import-replace"
-              label="Replace overlapping shifts"
-              detail="Cancels the planned shifts that these would overlap"
+              label="Replace what is already planned"
+              detail="Some of these days have other shifts. They are changed or cancelled."
               value={choices.replace}
               onChange={(replace) => choose({ replace })}
             />

@@ -73,6 +73,8 @@ const TombstoneSchema = v.looseObject({
   date: v.optional(isoDate),
   /** It takes back a change to a repeat's day, not the day. */
   reverted: v.optional(v.boolean()),
+  /** A repeat's day that gave way to another shift, and returns if an edit makes it fit. */
+  leftOut: v.optional(v.boolean()),
 });
 
 const SCHEMAS = {
@@ -121,8 +123,6 @@ const SCHEMAS = {
         /** A date that is day 1 of the cycle. */
         anchor: isoDate,
         zone,
-        /** Removals older than this belong to an earlier run of the repeat. */
-        madeAt: instant,
         plans: v.array(v.looseObject({ ...plan, name, templateId: token })),
         /** An index into `plans` for each day, null for a day off. Empty once stopped. */
         cycle: v.pipe(
@@ -132,7 +132,7 @@ const SCHEMAS = {
       }),
     ),
   }),
-  /** How far auto-clear has come. Repeat days that finished by then are gone. */
+  /** How far auto-clear has come. Under a repeat's ID, its days that finished by then are gone. */
   cleared: v.looseObject({
     kind: v.literal('cleared'),
     ...version,

@@ -55,8 +55,12 @@ export const reversalOf = (record: AnyRecord, now: Instant): Tombstone => ({
 export const repeatDayId = (repeatId: string, date: IsoDate) =>
   `${repeatId}_${date}`;
 
+const DAY_SUFFIX = /_(\d{4}-\d\d-\d\d)$/;
+
+export const repeatIdOf = (dayId: string) => dayId.replace(DAY_SUFFIX, '');
+
 export const repeatDateOf = ({ id }: Identity): IsoDate | undefined =>
-  /_(\d{4}-\d\d-\d\d)$/.exec(id)?.[1];
+  DAY_SUFFIX.exec(id)?.[1];
 
 /** A repeat would make a removed day again, so that day's tombstone stays for good. */
 export const tombstoneExpires = (record: Identity) => !repeatDateOf(record);

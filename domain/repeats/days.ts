@@ -16,9 +16,6 @@ import { repeatDateOf, repeatDayId, tombstoneFor } from '../records/versions';
 
 export type Era = Repeat['eras'][number];
 
-/** Finds the stored shift or tombstone, if any, that has a repeat day's ID. */
-export type FindStored = (day: Shift) => AnyRecord | undefined;
-
 export const eraOn = (repeat: Repeat, date: IsoDate) =>
   repeat.eras.findLast((era) => era.from <= date);
 
@@ -35,7 +32,7 @@ export function repeatDay(repeat: Repeat, date: IsoDate): Shift | undefined {
       id: repeatDayId(repeat.id, date),
       updatedAt: repeat.updatedAt,
       deviceId: repeat.deviceId,
-      createdAt: era.madeAt,
+      createdAt: repeat.updatedAt,
       date,
       zone: era.zone,
       status: 'planned',
@@ -44,17 +41,15 @@ export function repeatDay(repeat: Repeat, date: IsoDate): Shift | undefined {
   );
 }
 
-/** Whether a repeat's day stands, or a stored record has changed or removed it. */
-const stands = (day: Shift, stored: AnyRecord | undefined) =>
-  !stored ||
-  (isTombstone(stored) &&
-    (stored.reverted === true || stored.updatedAt < day.createdAt));
+/** Whether a repeat's day stands, or the record `stored` under its ID has changed or removed it. */
+export const dayStands = (stored: AnyRecord | undefined) =>
+  !stored || (isTombstone(stored) && stored.reverted === true);
 
-/** The first `limit` days of a repeat in `range` that no stored record replaces. */
+/** The first `limit` days of a repeat in `range` that are `wanted`. */
 export function repeatDays(
   repeat: Repeat,
   { from, to }: DateRange,
-  findStored: FindStored,
+  wanted: (day: Shift) => boolean,
   limit = Infinity,
 ) {
   const days: Shift[] = [];
@@ -62,7 +57,7 @@ export function repeatDays(
   let date = from > first ? from : first;
   while (date <= to && days.length < limit) {
     const day = repeatDay(repeat, date);
-    if (day && stands(day, findStored(day))) days.push(day);
+    if (day && wanted(day)) days.push(day);
     date = addDays(date, 1);
   }
   return days;
@@ -85,14 +80,12 @@ export function lastDateOf(repeat: Repeat) {
  * The records that save a shift. A repeat's day is tied to its date, so on
  * another date it becomes a shift of its own and the day is removed.
  */
-export function recordsToSave(
-  shift: Shift,
-  now: Instant,
-  newId: () => string,
-): AnyRecord[] {
+export function recordsToSave(shift: Shift, now: Instant): AnyRecord[] {
   const date = repeatDateOf(shift);
   if (!date || date === shift.date) return [shift];
   const day: Shift = { ...shift, date };
-  const moved: Shift = { ...shift, id: newId(), repeatId: undefined };
+  // The same move made on two devices gives one shift.
+  const id = `${shift.id.slice(-60)}-to-${shift.date}`;
+  const moved: Shift = { ...shift, id, repeatId: undefined };
   return [moved, tombstoneFor(day, now)];
 }

@@ -1,6 +1,5 @@
 import { addDays, weekdaysFrom, type IsoDate } from '../calendar';
 import type { Plan, Repeat, Template } from '../records/schema';
-import { nextStamp } from '../records/versions';
 import { copyPlan } from '../shift/plan';
 import { timelineIn } from '../shift/timeline';
 import { todayAt, type Moment } from '../zones';
@@ -50,29 +49,41 @@ const withEra = (repeat: Repeat, era: Era): Repeat => ({
   eras: [...repeat.eras.filter(({ from }) => from < era.from), era],
 });
 
-/** The repeat following `pattern` from now on. It makes no shift that is already over. */
+/** Makes a change from the first open date, or a day later if it would make a shift that is over. */
+export function changeFromNow(
+  repeat: Repeat,
+  moment: Moment,
+  change: (from: IsoDate) => Repeat,
+) {
+  const open = firstOpenDate(repeat, moment);
+  const notOver = todayUnlessPast(change(open), moment, 'end');
+  return change(open > notOver ? open : notOver);
+}
+
+/** The repeat following `pattern` from now on. */
 export function followPattern(
   repeat: Repeat,
   { anchor, days }: Pattern,
   moment: Moment,
   newId: () => string,
 ): Repeat {
-  const open = firstOpenDate(repeat, moment);
-  const running = eraOn(repeat, open);
   const templates = [...new Set(days)].filter((day) => day !== null);
-  const era: Era = {
-    from: anchor,
+  const era = {
     anchor,
     zone: moment.zone,
-    madeAt: running?.cycle.length
-      ? running.madeAt
-      : nextStamp(moment.now, repeat.updatedAt),
     plans: templates.map((template) => planOf(template, newId)),
     cycle: days.map((day) => day && templates.indexOf(day)),
   };
-  const notOver = todayUnlessPast({ ...repeat, eras: [era] }, moment, 'end');
-  const from = [anchor, open, notOver].reduce((a, b) => (a > b ? a : b));
-  return withEra(repeat, { ...era, from });
+  return changeFromNow(repeat, moment, (from) =>
+    withEra(repeat, { ...era, from: from > anchor ? from : anchor }),
+  );
+}
+
+/** The same rotation set up on two devices is one record. */
+export function rotationId({ anchor, days }: Pattern) {
+  const worked = BigInt(`0b1${days.map((day) => (day ? 1 : 0)).join('')}`);
+  const first = days.find((day) => day !== null);
+  return `${first?.id.slice(-12)}-${anchor}-${worked.toString(36)}`;
 }
 
 /** The repeat with no shifts on `from` or later. */
@@ -87,7 +98,7 @@ export function stopFrom(repeat: Repeat, from: IsoDate): Repeat {
 export function replanFrom(
   repeat: Repeat,
   from: IsoDate,
-  plan: NamedPlan,
+  plan: Partial<NamedPlan> & { templateId: string },
   zone: string,
 ): Repeat {
   const current = eraOn(repeat, from);

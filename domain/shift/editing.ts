@@ -122,11 +122,7 @@ export function reviseShift(
 
   function actualOf(item: Break) {
     const old = stored.breaks.find(({ id }) => id === item.id);
-    if (
-      !old?.actual ||
-      old.lengthMinutes !== item.lengthMinutes ||
-      breakClock(draft, old) !== breakClock(draft, item)
-    ) {
+    if (!old?.actual || breakClock(draft, old) !== breakClock(draft, item)) {
       return undefined;
     }
     const startSec = rebase(old.actual.startSec);

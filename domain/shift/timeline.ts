@@ -1,4 +1,4 @@
-import { MINUTE, SECOND, type Instant } from '../calendar';
+import { DAY, MINUTE, SECOND, type Instant } from '../calendar';
 import type { Break, Shift } from '../records/schema';
 import { instantOf, type Moment } from '../zones';
 import { placeBreaks, planLength } from './plan';
@@ -84,15 +84,24 @@ function inTurn(breaks: TimedBreak[]) {
  * counted in the zone it was saved in, so that travel never changes past hours.
  */
 export function timelineOf(shift: Shift, moment: Moment): Timeline {
+  const { now, zone } = moment;
   const saved = timelineIn(shift, shift.zone);
-  if (shift.zone === moment.zone || saved.closed) return saved;
-  const here = timelineIn(shift, moment.zone);
-  const lastThere = Math.min(moment.seenIn?.[shift.zone] ?? 0, moment.now);
-  const overBeforeLeaving = saved.end <= lastThere;
-  return overBeforeLeaving || here.end <= moment.now
-    ? { ...saved, closed: true }
-    : here;
+  const closed = { ...saved, closed: true };
+  if (saved.closed || finishedElsewhere(shift, moment)) return closed;
+  if (shift.zone === zone) return saved;
+  const here = timelineIn(shift, zone);
+  // Stay later and the overlap check need its real times for a while, where the hours agree.
+  const grace = clockChange(here) || clockChange(saved) ? 0 : DAY;
+  return now < here.end + grace ? here : closed;
 }
+
+/** Flying west must not reopen a shift that was over before leaving. */
+const finishedElsewhere = (shift: Shift, { now, zone, lastFinish }: Moment) =>
+  lastFinish !== undefined &&
+  lastFinish.zone !== zone &&
+  lastFinish.at <= now &&
+  shift.updatedAt <= lastFinish.at &&
+  timelineIn(shift, lastFinish.zone).end <= lastFinish.at;
 
 export function statusAt(timeline: Timeline, now: Instant): Shift['status'] {
   if (timeline.shift.status === 'cancelled') return 'cancelled';

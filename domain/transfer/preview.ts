@@ -1,3 +1,4 @@
+import type { Shift } from '../records/schema';
 import { createDiary } from '../shift/diary';
 import { statusAt, timelineOf, type Timeline } from '../shift/timeline';
 import {
@@ -7,7 +8,7 @@ import {
   type ImportContext,
   type ImportRow,
 } from './importRows';
-import type { Reading } from './reading';
+import type { FoundShift, Reading } from './reading';
 
 const isPlanned = (timeline: Timeline, { moment }: ImportContext) =>
   statusAt(timeline, moment.now) === 'planned';
@@ -42,6 +43,22 @@ function place(
   return { rows, replaced, replaceable };
 }
 
+/** Planned shifts on the days that a pasted rota speaks of, which it does not list. */
+function outdatedBy(
+  { shifts, daysOff = [] }: Reading,
+  matches: (Shift | undefined)[],
+  live: Timeline[],
+  context: ImportContext,
+) {
+  const pasted = shifts.filter(({ id }) => !id).map(({ date }) => date);
+  const days = new Set([...pasted, ...daysOff]);
+  const listed = new Set(matches);
+  return live.filter(
+    (t) =>
+      days.has(t.shift.date) && !listed.has(t.shift) && isPlanned(t, context),
+  );
+}
+
 /** Sets what was read beside what is stored, so that importing again never doubles. */
 export function previewImport(reading: Reading, context: ImportContext) {
   const { existing } = context;
@@ -59,29 +76,42 @@ export function previewImport(reading: Reading, context: ImportContext) {
       .map(({ shift }) => [slotOf(shift), shift]),
   );
 
-  const drafts = reading.shifts.map((found) => {
-    const stored = byId.get(found.id ?? '') ?? bySlot.get(slotOf(found));
+  const matches = reading.shifts.map(
+    (found) => byId.get(found.id ?? '') ?? bySlot.get(slotOf(found)),
+  );
+  const outdated = outdatedBy(reading, matches, live, context);
+  const spare = new Set(context.replace ? outdated : []);
+  /** The changed hours take over that day's old shift, and so its breaks. */
+  function takeOver({ date }: FoundShift) {
+    const old = [...spare].find(({ shift }) => shift.date === date);
+    if (old) spare.delete(old);
+    return old?.shift;
+  }
+
+  const drafts = reading.shifts.map((found, index) => {
+    const stored = matches[index] ?? takeOver(found);
     return stored ? asUpdate(found, stored, context) : asNew(found, context);
   });
+  const staying = live.filter((t) => !spare.has(t));
   const moving = new Set(
     drafts.filter((row) => row.outcome === 'update').map((row) => row.shift.id),
   );
   const hoped = place(
     drafts,
-    live.filter((t) => !moving.has(t.shift.id)),
+    staying.filter((t) => !moving.has(t.shift.id)),
     context,
   );
   // A shift that can't move stays where it was, so then no old place counts as free.
   const stuck = hoped.rows.some((row) => row.other && moving.has(row.shift.id));
   const { rows, replaced, replaceable } = stuck
-    ? place(drafts, live, context)
+    ? place(drafts, staying, context)
     : hoped;
 
   return {
     rows,
     /** Stored shifts that Confirm cancels. */
-    cancelled: [...existing.filter(isWithdrawn), ...replaced],
-    replaceable,
+    cancelled: [...existing.filter(isWithdrawn), ...spare, ...replaced],
+    replaceable: replaceable || outdated.length > 0,
   };
 }
 

@@ -27,4 +27,6 @@ export interface Reading {
   skipped: SkippedItem[];
   /** IDs that an earlier import may have made, and the calendar now cancels or excludes. */
   withdrawn: string[];
+  /** Dates that a pasted rota gives as off. */
+  daysOff?: IsoDate[];
 }

@@ -4,6 +4,7 @@ import { createDevice } from '../device';
 import type { AlertAccess, AlertService } from '../interfaces/alerts';
 import type { SoundService } from '../interfaces/sounds';
 import { createAlarm } from './alarm';
+import { handOverAlerts } from './browser/handover';
 import { createNotifier } from './browser/notifier';
 
 function permission(): AlertAccess['permission'] {
@@ -17,6 +18,7 @@ export function createAlertService(sounds: SoundService): AlertService {
   const { now, after } = createDevice();
   let onCommand: ((command: Command) => void) | undefined;
   let cancel: (() => void) | undefined;
+  let started = false;
   const notifier = createNotifier((command) => onCommand?.(command));
   const alarm = createAlarm((alert) => {
     if (permission() !== 'granted') return;
@@ -54,6 +56,10 @@ export function createAlertService(sounds: SoundService): AlertService {
     },
     async replaceAll(alerts) {
       if (alerts.length > 0 && permission() === 'granted') notifier.prepare();
+      if (!started) {
+        started = true;
+        alarm.replace(handOverAlerts(alarm.pending), 0);
+      }
       alarm.replace(alerts, now());
       wait();
     },

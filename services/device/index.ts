@@ -21,6 +21,8 @@ export const createDevice = (): Device => ({
       tag: getLocales()[0].languageTag,
       hour12: uses24hourClock === false,
       firstWeekday: (firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY || 7,
+      // Hermes hands the name to NSCalendar as it is.
+      gregorian: Platform.OS === 'ios' ? 'gregorian' : undefined,
     };
   },
   newId,

@@ -8,7 +8,9 @@ export const files: FileService = {
     const asset = (await getDocumentAsync()).assets?.[0];
     if (!asset) return undefined;
     const file = new File(asset.uri);
-    return { name: asset.name, bytes: file.size, text: () => file.text() };
+    // On iOS, `file.text()` throws at the first byte that is not UTF-8.
+    const text = async () => new TextDecoder().decode(await file.bytes());
+    return { name: asset.name, bytes: file.size, text };
   },
   async share(name, mimeType, text) {
     const file = new File(Paths.cache, name);

@@ -4,8 +4,8 @@ export interface Pulled {
   /** Versions that are new since the cursor, not yet validated. */
   records: unknown[];
   cursor: string;
-  /** `kind/id` of every record that the store holds, read or not. */
-  inventory: ReadonlySet<string>;
+  /** By `kind/id`, the latest stamp of every record that the store holds, read or not. */
+  inventory: ReadonlyMap<string, number>;
   /** New versions that can't be read yet. A later pull brings them. */
   pending: number;
 }

@@ -5,12 +5,7 @@ import {
   type Settings,
   type Shift,
 } from '@/domain/records/schema';
-import {
-  nextStamp,
-  TOMBSTONE_LIFE,
-  tombstoneExpires,
-  tombstoneFor,
-} from '@/domain/records/versions';
+import { nextStamp, tombstoneFor } from '@/domain/records/versions';
 import { timelineOf } from '@/domain/shift/timeline';
 import { wallClock } from '@/domain/zones';
 import type { Thunk } from '..';
@@ -26,11 +21,14 @@ const DELAYS = { '1d': DAY, '7d': 7 * DAY };
 
 interface Clearable {
   stored: Shift[];
-  /** Stored shifts and repeat days together. */
-  count: number;
+  repeated: Shift[];
   through: Instant;
   nextAt?: Instant;
 }
+
+const NOTHING: Clearable = { stored: [], repeated: [], through: 0 };
+/** The ID of the mark that only tells Hours that history has been cut. */
+const STORED_SHIFTS = 'shifts';
 
 const findClearable =
   (choice: keyof typeof DELAYS): Thunk<Promise<Clearable>> =>
@@ -48,14 +46,20 @@ const findClearable =
       .filter(({ status }) => status !== 'cancelled');
 
     const rota = selectRota(getState());
-    const from = addDays(wallClock(rota.clearedThrough, 'UTC').date, -2);
-    const repeated = repeatedIn(rota, { from, to });
+    const days = rota.repeats.flatMap((repeat) => {
+      const mark = rota.cleared.find(({ id }) => id === repeat.id);
+      const from = addDays(wallClock(mark?.through ?? 0, 'UTC').date, -2);
+      return repeatedIn({ ...rota, repeats: [repeat] }, { from, to });
+    });
 
-    const ends = [...shifts, ...repeated].map((s) => timelineOf(s, moment).end);
-    const later = ends.filter((end) => end > through);
+    const ends = new Map(
+      [...shifts, ...days].map((s) => [s, timelineOf(s, moment).end]),
+    );
+    const isDue = (shift: Shift) => ends.get(shift)! <= through;
+    const later = [...ends.values()].filter((end) => end > through);
     return {
-      stored: shifts.filter((_, index) => ends[index]! <= through),
-      count: ends.length - later.length,
+      stored: shifts.filter(isDue),
+      repeated: days.filter(isDue),
       through,
       nextAt: later.length ? Math.min(...later) + DELAYS[choice] : undefined,
     };
@@ -66,50 +70,41 @@ export const autoClear =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, { ledger, buffer, services }) => {
     const choice = selectSettings(getState()).autoClear;
-    if (choice === 'off') return;
-    const { stored, count, through, nextAt } = await dispatch(
-      findClearable(choice),
-    );
+    const { stored, repeated, through, nextAt } =
+      choice === 'off' ? NOTHING : await dispatch(findClearable(choice));
     dispatch(storageReported({ nextClearAt: nextAt }));
-    if (count === 0) return;
 
+    const now = services.device.now();
     const { deviceId } = getState().local;
-    const previous = selectCleared(getState());
-    // Stamped with its own reach, so that the furthest one wins on every device.
-    const mark: RecordOf<'cleared'> = {
-      ...previous,
-      kind: 'cleared',
-      id: 'cleared',
-      updatedAt: nextStamp(through, previous?.updatedAt ?? 0),
-      deviceId,
-      through: Math.max(through, previous?.through ?? 0),
-    };
+    const old = selectCleared(getState());
+    const reach = new Map<string, Instant>();
+    // A mark in the future was made by a wrong clock, and would go on clearing.
+    for (const mark of old) if (mark.through > now) reach.set(mark.id, now);
+    for (const { repeatId } of repeated) reach.set(repeatId!, through);
+    if (stored.length > 0) reach.set(STORED_SHIFTS, through);
+    const marks = [...reach].map(([id, at]): RecordOf<'cleared'> => {
+      const previous = old.find((mark) => mark.id === id);
+      // Stamped with its own reach, so that the furthest one wins on every device.
+      const updatedAt = nextStamp(at, previous?.updatedAt ?? 0);
+      return {
+        ...previous,
+        kind: 'cleared',
+        id,
+        updatedAt,
+        deviceId,
+        through: at,
+      };
+    });
     // One millisecond after the version it clears: any edit by a person beats it.
     const tombstones = stored.map((shift) => ({
-      ...tombstoneFor(shift, services.device.now()),
+      ...tombstoneFor(shift, now),
       updatedAt: shift.updatedAt + 1,
       deviceId,
     }));
-    const records = [mark, ...tombstones].filter(ledger.isNewer);
+    const records = [...marks, ...tombstones].filter(ledger.isNewer);
+    if (records.length === 0) return;
     ledger.edit(records);
     dispatch(edited(records));
-    await buffer.flush();
-  };
-
-/** Drops tombstones after 30 days, but none that the cloud still needs to hear of. */
-export const dropOldTombstones =
-  (): Thunk<Promise<void>> =>
-  async (_dispatch, getState, { ledger, buffer, services }) => {
-    const oldest = services.device.now() - TOMBSTONE_LIFE;
-    const alone = getState().status.sync.mode === 'off';
-    const expired = [...ledger.tombstones].filter(
-      (entry) =>
-        (entry.deletedAt ?? 0) < oldest &&
-        tombstoneExpires(entry) &&
-        (entry.state === 'synced' || (alone && entry.state === 'new')),
-    );
-    if (expired.length === 0) return;
-    ledger.forget(expired);
     await buffer.flush();
   };
 
@@ -126,7 +121,8 @@ export const chooseAutoClear =
       return 0;
     }
     dispatch(localChanged({ pendingAutoClear: choice }));
-    const { count } = await dispatch(findClearable(choice));
+    const { stored, repeated } = await dispatch(findClearable(choice));
+    const count = stored.length + repeated.length;
     if (count === 0) await dispatch(settleAutoClear(true));
     return count;
   };

@@ -16,9 +16,10 @@ const prepare =
     const stamped = records.map((record) => {
       const entry = ledger.entry(refOf(record));
       const stored = entry && findStored(shelves, entry);
-      undo.push(stored ?? reversalOf(record, now));
+
       const previous = Math.max(record.updatedAt, entry?.updatedAt ?? 0);
       const updatedAt = nextStamp(now, previous);
+      undo.push({ ...(stored ?? reversalOf(record, now)), updatedAt });
       return { ...record, updatedAt, deviceId: local.deviceId };
     });
     return { stamped, undo };
@@ -62,10 +63,18 @@ export const commitAllOrNone =
   };
 
 export const undoLast =
-  (): Thunk<Promise<void>> => async (dispatch, getState) => {
-    const undo = getState().notice?.undo;
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, { ledger }) => {
+    const undo = getState().notice?.undo ?? [];
+    if (
+      undo.some((old) => ledger.entry(refOf(old))?.updatedAt !== old.updatedAt)
+    ) {
+      const text = 'That has been changed again since, so it can’t be undone.';
+      dispatch(noticeShown({ text, problem: true }));
+      return;
+    }
     dispatch(noticeDismissed());
-    if (undo) await dispatch(commit(undo));
+    await dispatch(commit(undo));
   };
 
 /** Runs an action that has no form of its own, and shows why if it fails. */

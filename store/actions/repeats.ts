@@ -1,48 +1,26 @@
-import { addDays, type IsoDate } from '@/domain/calendar';
-import { countOf, formatDate } from '@/domain/format';
-import {
-  UNSAVED,
-  type AnyRecord,
-  type Repeat,
-  type Shift,
-} from '@/domain/records/schema';
-import { reversalOf, tombstoneFor } from '@/domain/records/versions';
+import type { IsoDate } from '@/domain/calendar';
+import { formatDate } from '@/domain/format';
+import { UNSAVED, type Repeat, type Shift } from '@/domain/records/schema';
+import { reversalOf } from '@/domain/records/versions';
 import { Refusal } from '@/domain/refusal';
 import {
   firstOpenDate,
   followPattern,
   replanFrom,
+  rotationId,
   stopFrom,
   type Pattern,
 } from '@/domain/repeats/eras';
-import { describeShift } from '@/domain/shift/describe';
-import { createDiary } from '@/domain/shift/diary';
 import { copyPlan } from '@/domain/shift/plan';
-import { isOpenAt, timelineOf } from '@/domain/shift/timeline';
+import { timelineOf } from '@/domain/shift/timeline';
 import type { RootState, Thunk } from '..';
-import { selectLocale, selectRepeats } from '../selectors/records';
-import {
-  firstRecentDate,
-  repeatedIn,
-  selectRota,
-  storedFrom,
-} from '../selectors/shifts';
+import { fitRepeats } from '../selectors/fitRepeats';
+import { findRepeat, selectLocale } from '../selectors/records';
+import { selectRota, storedFrom } from '../selectors/shifts';
 import { readClock } from './clock';
 import { commit } from './commit';
 import { requireNoOverlap, requireSoundPlan } from './guards';
 import { askForAlerts } from './permission';
-
-/** How far past the last known date two repeats are compared. */
-const CLASH_HORIZON_DAYS = 366;
-
-/** A change to repeats: its records, and what the person should know of it. */
-export interface RepeatChange {
-  records: AnyRecord[];
-  note: string;
-}
-
-export const findRepeat = (state: RootState, id: string | undefined) =>
-  selectRepeats(state).find((repeat) => repeat.id === id);
 
 export const repeatNamed = (
   state: RootState,
@@ -52,50 +30,6 @@ export const repeatNamed = (
   ...(findRepeat(state, id) ?? { kind: 'repeat', id, ...UNSAVED, eras: [] }),
   name,
 });
-
-/**
- * Fits changed repeats into the schedule. A day that would overlap a stored shift
- * is left out; one that would overlap another repeat's day is a `Refusal`.
- */
-export function fitRepeats(state: RootState, changed: Repeat[]): RepeatChange {
-  const rota = selectRota(state);
-  const { moment } = rota;
-  const from = firstRecentDate(moment);
-  const stored = storedFrom(rota, from);
-  const last = [
-    ...stored.map(({ date }) => date),
-    ...changed.flatMap(({ eras }) => eras.map((era) => era.from)),
-  ].reduce((a, b) => (a > b ? a : b), from);
-  const range = { from, to: addDays(last, CLASH_HORIZON_DAYS) };
-  const resolve = (shifts: Shift[]) => shifts.map((s) => timelineOf(s, moment));
-  const daysOf = (repeats: Repeat[]) =>
-    resolve(repeatedIn({ ...rota, repeats }, range));
-
-  const shifts = createDiary(resolve(stored));
-  const repeated = createDiary(
-    daysOf(rota.repeats.filter(({ id }) => !changed.some((r) => r.id === id))),
-  );
-  const leftOut: AnyRecord[] = [];
-  for (const day of daysOf(changed).filter((t) => isOpenAt(t, moment.now))) {
-    if (shifts.overlapping(day).length > 0) {
-      const removal = tombstoneFor(day.shift, moment.now);
-      leftOut.push({ ...removal, updatedAt: day.shift.createdAt });
-      continue;
-    }
-    const [other] = repeated.overlapping(day);
-    if (other) {
-      const name = (t: typeof day) => describeShift(t, selectLocale(state));
-      throw new Refusal(
-        `${name(day)} would overlap ${name(other)}. Change one of them, or stop its repeat in Schedule.`,
-      );
-    }
-    repeated.add(day);
-  }
-  const note = leftOut.length
-    ? ` It leaves out ${countOf(leftOut.length, 'day')} that you had already planned.`
-    : '';
-  return { records: [...leftOut, ...changed], note };
-}
 
 /** Stops a repeat, and removes the days that were changed by hand and have not begun. */
 export function stoppingRecords(
@@ -107,7 +41,7 @@ export function stoppingRecords(
   const { moment } = rota;
   const open = firstOpenDate(repeat, moment);
   const from = date && date > open ? date : open;
-  const changedDays = storedFrom(rota, date ?? firstRecentDate(moment))
+  const changedDays = storedFrom(rota, from)
     .filter(({ repeatId }) => repeatId === repeat.id)
     .filter((shift) => timelineOf(shift, moment).start > moment.now)
     .map((shift) => reversalOf(shift, moment.now));
@@ -122,9 +56,7 @@ export const startRotation =
     const templates = pattern.days.filter((day) => day !== null);
     if (!templates[0]) throw new Refusal('Give at least one day a shift');
     templates.forEach((template) => requireSoundPlan(state, template));
-    // The same rotation set up on two devices is one record.
-    const id = `${templates[0].id.slice(0, 36)}-${pattern.anchor}`;
-    const repeat = repeatNamed(state, id, name);
+    const repeat = repeatNamed(state, rotationId(pattern), name);
     const { records, note } = fitRepeats(state, [
       followPattern(repeat, pattern, moment, device.newId),
     ]);

@@ -22,22 +22,30 @@ import { requireNoOverlap, requireSoundPlan } from './guards';
 import { loadRange } from './history';
 import { askForAlerts } from './permission';
 
+const isUntouched = (draft: Shift, opened: Shift) =>
+  opened.updatedAt > 0 &&
+  opened.status !== 'cancelled' &&
+  JSON.stringify(draft) === JSON.stringify(opened);
+
 /** Saves the date and plan of `draft`. `opened` is the shift as its editor found it. */
 export const saveShift =
-  (draft: Shift, opened = draft): Thunk<Promise<void>> =>
-  async (dispatch, getState, { services: { device } }) => {
+  (draft: Shift, opened?: Shift): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
     dispatch(readClock());
     requireSoundPlan(getState(), draft);
+    // Saving no change must not take back what another device did meanwhile.
+    if (opened && isUntouched(draft, opened)) return;
     // A browser asks only while the press that led here is fresh.
     dispatch(askForAlerts());
     await dispatch(loadRange(around(oneDay(draft.date))));
 
     const rota = selectRota(getState());
-    const stored = findTimeline(rota, opened)?.shift ?? opened;
+    const base = opened ?? draft;
+    const stored = findTimeline(rota, base)?.shift ?? base;
     const shift = reviseShift(stored, draft, rota.moment);
     requireNoOverlap(getState(), shift);
     const day = formatDate(shift.date, 'short', selectLocale(getState()));
-    const records = recordsToSave(shift, rota.moment.now, device.newId);
+    const records = recordsToSave(shift, rota.moment.now);
     const saving = dispatch(commit(records, `Shift saved for ${day}.`));
     const { startMinutes, endMinutes } = shift;
     dispatch(localChanged({ lastHours: { startMinutes, endMinutes } }));

@@ -3,7 +3,7 @@ import { tombstoneFor } from '@/domain/records/versions';
 import { Refusal } from '@/domain/refusal';
 import { erasFrom } from '@/domain/repeats/days';
 import {
-  firstOpenDate,
+  changeFromNow,
   followPattern,
   planOf,
   replanFrom,
@@ -12,6 +12,7 @@ import {
 
 import { orderedBreaks } from '@/domain/shift/plan';
 import type { RootState, Thunk } from '..';
+import { fitRepeats, type RepeatChange } from '../selectors/fitRepeats';
 import {
   findWeeklyRepeat,
   selectMoment,
@@ -23,12 +24,7 @@ import { readClock } from './clock';
 import { commit } from './commit';
 import { requireSoundPlan } from './guards';
 import { askForAlerts } from './permission';
-import {
-  fitRepeats,
-  repeatNamed,
-  stoppingRecords,
-  type RepeatChange,
-} from './repeats';
+import { repeatNamed, stoppingRecords } from './repeats';
 
 /** The repeats with coming days from this template. */
 const repeatsUsing = (state: RootState, { id }: Template) =>
@@ -37,9 +33,6 @@ const repeatsUsing = (state: RootState, { id }: Template) =>
       plans.some(({ templateId }) => templateId === id),
     ),
   );
-
-const content = (template?: Template) =>
-  JSON.stringify({ ...template, updatedAt: 0, deviceId: '' });
 
 /** Makes the coming days of repeats follow a template that is being saved. */
 function followTemplate(
@@ -50,25 +43,35 @@ function followTemplate(
 ): RepeatChange {
   const moment = selectMoment(state);
   const stored = selectTemplates(state).find(({ id }) => id === template.id);
-  const edited = content(stored) !== content(template);
-  const using = repeatsUsing(state, template);
-  const running = findWeeklyRepeat(state, template.id);
+  const differs = (...fields: (keyof Template)[]) =>
+    fields.some(
+      (field) =>
+        JSON.stringify(stored?.[field]) !== JSON.stringify(template[field]),
+    );
+  const { id, name } = template;
+  const replanned = differs('startMinutes', 'endMinutes', 'breaks');
+  // A new name alone must not undo hours that were changed from some date on.
+  const plan = replanned ? planOf(template, newId) : { templateId: id, name };
+  const running = findWeeklyRepeat(state, id);
+  const starts = weekly && (!running || differs('weekdays'));
+  const stops = running && !weekly;
 
-  const changed = using
-    .filter((repeat) => edited && repeat !== running)
-    .map((repeat) => {
-      const from = firstOpenDate(repeat, moment);
-      return replanFrom(repeat, from, planOf(template, newId), moment.zone);
-    });
-  if (weekly && (edited || !running)) {
-    const base = repeatNamed(state, template.id, template.name);
-    changed.push(followPattern(base, weeklyPattern(template), moment, newId));
+  const changed = repeatsUsing(state, template)
+    .filter(() => replanned || differs('name'))
+    .filter((repeat) => repeat.id !== id || !(starts || stops))
+    .map((repeat) => (repeat.id === id ? { ...repeat, name } : repeat))
+    .map((repeat) =>
+      changeFromNow(repeat, moment, (from) =>
+        replanFrom(repeat, from, plan, moment.zone),
+      ),
+    );
+  if (starts) {
+    const repeat = repeatNamed(state, id, name);
+    changed.push(followPattern(repeat, weeklyPattern(template), moment, newId));
   }
 
-  const stopped =
-    running && !weekly ? stoppingRecords(state, running).records : [];
-  if (changed.length === 0) return { records: stopped, note: '' };
   const { records, note } = fitRepeats(state, changed);
+  const stopped = stops ? stoppingRecords(state, running).records : [];
   return { records: [...records, ...stopped], note };
 }
 

@@ -89,7 +89,7 @@ export const confirmImport =
     };
     const records = Object.values(changes)
       .flat()
-      .flatMap((shift) => recordsToSave(shift, device.now(), device.newId));
+      .flatMap((shift) => recordsToSave(shift, device.now()));
     if (records.length === 0) return;
     const summary = Object.entries(changes)
       .filter(([, shifts]) => shifts.length > 0)

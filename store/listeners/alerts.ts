@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { pendingAlerts } from '@/domain/alerts';
 import { SECOND } from '@/domain/calendar';
-import { refOf } from '@/domain/records/versions';
+import { refOf, repeatIdOf } from '@/domain/records/versions';
 import type { Context } from '..';
 import { alertsRequested, foregrounded } from '../events';
 import {
@@ -27,7 +27,8 @@ export function keepAlerts(context: Context) {
     const heldVersion = (id: string) =>
       Math.max(
         ledger.entry(refOf({ kind: 'shift', id }))?.updatedAt ?? 0,
-        upcoming.find(({ shift }) => shift.id === id)?.shift.updatedAt ?? 0,
+        ledger.entry(refOf({ kind: 'repeat', id: repeatIdOf(id) }))
+          ?.updatedAt ?? 0,
       );
     return pendingAlerts({
       timelines: upcoming.filter((t) =>

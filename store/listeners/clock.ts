@@ -1,5 +1,4 @@
 import { MINUTE, SECOND } from '@/domain/calendar';
-import { statusAt } from '@/domain/shift/timeline';
 import type { Context } from '..';
 import { readClock } from '../actions/clock';
 import { timePassed } from '../events';
@@ -56,14 +55,14 @@ export function keepTime(context: Context) {
   /** Notes that shifts finished in this zone, so that flying west can't reopen them. */
   function noteFinishes() {
     const { clock, local } = getState();
-    const ends = selectUpcoming(getState())
-      .filter((t) => t.shift.zone === clock.zone && !t.closed)
-      .filter((t) => statusAt(t, clock.now) === 'completed')
-      .map(({ end }) => end);
-    if (Math.max(...ends) > (local.seenIn[clock.zone] ?? 0)) {
-      const seenIn = { ...local.seenIn, [clock.zone]: clock.now };
-      dispatch(localChanged({ seenIn }));
-    }
+    const { now, zone } = clock;
+    const noted = local.lastFinish?.at ?? 0;
+    const news = selectUpcoming(getState()).some(
+      ({ closed, end }) => !closed && end > noted && end <= now,
+    );
+    // A note from the future was made by a wrong clock.
+    if (news || noted > now)
+      dispatch(localChanged({ lastFinish: { zone, at: now } }));
   }
 
   const ticker: Ticker = {

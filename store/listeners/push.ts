@@ -65,7 +65,8 @@ export function sendPushes(context: Context, push: PushService) {
         const urgent = alerts.some(({ at }) => at - now < TOO_SOON_FOR_SYNC);
         if (!urgent && !sent.has(id)) continue;
         sent.set(id, { id, repeatId });
-        const event = { version: timeline?.shift.updatedAt ?? version, alerts };
+        const shown = timeline?.shift.updatedAt ?? 0;
+        const event = { version: Math.max(version, shown), alerts };
         // Each phone's receipt is filed under its device ID.
         for (const phone of selectReceipts(state)) {
           push.send(phone.id, id, event).catch(ignore);

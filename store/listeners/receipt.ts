@@ -8,6 +8,7 @@ import { alertsReported } from '../slices/status';
 
 /** A phone tells the other devices which shifts it has set alerts for. */
 export function publishReceipt({ dispatch, getState, listen }: Context) {
+  let said: string | undefined;
   listen({
     actionCreator: alertsReported,
     effect: async ({ payload: { scheduled } }) => {
@@ -19,7 +20,10 @@ export function publishReceipt({ dispatch, getState, listen }: Context) {
       const stillTrue = selectUpcoming(state)
         .filter((timeline) => isOpenAt(timeline, state.clock.now))
         .every(({ shift }) => stored?.shifts[shift.id] === scheduled[shift.id]);
-      if (stored && stillTrue) return;
+      // A phone restored from another's backup has its ID; the two must not answer each other for ever.
+      const repeated = said === JSON.stringify(scheduled);
+      said = JSON.stringify(scheduled);
+      if (stored && (stillTrue || repeated)) return;
       const receipt: Receipt = {
         ...(stored ?? { kind: 'receipt', id, ...UNSAVED }),
         shifts: scheduled,

@@ -41,17 +41,14 @@ export const selectSettings = createSelector(
   ([settings]) => settings ?? DEFAULT_SETTINGS,
 );
 
-export const selectCleared = createSelector(
-  selectLive('cleared'),
-  ([cleared]) => cleared,
-);
+export const selectCleared = selectLive('cleared');
 
 export const selectLocale = (state: RootState) => state.clock.locale;
 
 export const selectMoment = createSelector(
   (state: RootState) => state.clock,
-  (state: RootState) => state.local.seenIn,
-  ({ now, zone }, seenIn): Moment => ({ now, zone, seenIn }),
+  (state: RootState) => state.local.lastFinish ?? undefined,
+  ({ now, zone }, lastFinish): Moment => ({ now, zone, lastFinish }),
 );
 
 export const selectToday = createSelector(selectMoment, todayAt);
@@ -66,8 +63,11 @@ export const selectRunningRepeats = createSelector(
   (repeats, today) => repeats.filter((r) => erasFrom(r, today).length > 0),
 );
 
+export const findRepeat = (state: RootState, id: string | undefined) =>
+  selectRepeats(state).find((repeat) => repeat.id === id);
+
 /** A template's weekly repeat, which has its ID, unless that has been given an end. */
-export const findWeeklyRepeat = (state: RootState, templateId?: string) =>
-  selectRepeats(state).find(
-    (repeat) => repeat.id === templateId && !lastDateOf(repeat),
-  );
+export function findWeeklyRepeat(state: RootState, templateId?: string) {
+  const repeat = findRepeat(state, templateId);
+  return repeat && !lastDateOf(repeat) ? repeat : undefined;
+}

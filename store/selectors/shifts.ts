@@ -9,8 +9,13 @@ import {
   type IsoDate,
   type Month,
 } from '@/domain/calendar';
-import { isLive, type Repeat, type Shift } from '@/domain/records/schema';
-import { repeatDays } from '@/domain/repeats/days';
+import {
+  isLive,
+  type RecordOf,
+  type Repeat,
+  type Shift,
+} from '@/domain/records/schema';
+import { dayStands, repeatDays } from '@/domain/repeats/days';
 import { timelineOf } from '@/domain/shift/timeline';
 import { todayAt, type Moment } from '@/domain/zones';
 import type { RootState } from '..';
@@ -28,7 +33,7 @@ const REPEAT_HORIZON_DAYS = 730;
 export interface Rota {
   shelves: Shelves;
   repeats: Repeat[];
-  clearedThrough: number;
+  cleared: RecordOf<'cleared'>[];
   moment: Moment;
 }
 
@@ -40,8 +45,7 @@ export const selectRota = createSelector(
   (shelves, repeats, cleared, moment): Rota => ({
     shelves,
     repeats,
-    // A clock that once ran fast must not clear days that are still to come.
-    clearedThrough: Math.min(cleared?.through ?? 0, moment.now),
+    cleared,
     moment,
   }),
 );
@@ -64,13 +68,16 @@ export const storedFrom = (rota: Rota, from: IsoDate) =>
   );
 
 export function repeatedIn(rota: Rota, range: DateRange, limit?: number) {
-  const { shelves, repeats, clearedThrough, moment } = rota;
-  const find = (day: Shift) => findStored(shelves, day);
-  return repeats
-    .flatMap((repeat) => repeatDays(repeat, range, find, limit))
-    .filter(
-      (day) => !clearedThrough || timelineOf(day, moment).end > clearedThrough,
-    );
+  const { shelves, repeats, cleared, moment } = rota;
+  return repeats.flatMap((repeat) => {
+    const mark = cleared.find(({ id }) => id === repeat.id);
+    // A clock that once ran fast must not clear days that are still to come.
+    const isCleared = (day: Shift) =>
+      mark && timelineOf(day, moment).end <= Math.min(mark.through, moment.now);
+    const stands = (day: Shift) =>
+      dayStands(findStored(shelves, day)) && !isCleared(day);
+    return repeatDays(repeat, range, stands, limit);
+  });
 }
 
 function byStart(a: Shift, b: Shift) {

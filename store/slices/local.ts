@@ -12,7 +12,7 @@ export const LocalSchema = v.object({
   entitlement: EntitlementSchema,
   importedSounds: v.array(SoundSchema),
   lastHours: HoursSchema,
-  seenIn: v.record(v.string(), v.number()),
+  lastFinish: v.nullable(v.object({ zone: v.string(), at: v.number() })),
   /** A choice that takes effect once its warning has been left behind. */
   pendingAutoClear: v.nullable(v.picklist(['1d', '7d'])),
   pushed: v.record(v.string(), PushEventSchema),
@@ -29,7 +29,7 @@ const initialState: LocalState = {
   entitlement: { tier: 'free', lastVerified: 0 },
   importedSounds: [],
   lastHours: DEFAULT_HOURS,
-  seenIn: {},
+  lastFinish: null,
   pendingAutoClear: null,
   pushed: {},
   cursor: null,

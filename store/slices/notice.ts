@@ -5,7 +5,7 @@ import type { AnyRecord } from '@/domain/records/schema';
 export interface Notice {
   text: string;
   problem?: boolean;
-  /** The records as they were, if it can be undone. */
+  /** The records as they were, each under the stamp of the version that replaced it. */
   undo?: AnyRecord[];
 }
 

@@ -4,7 +4,7 @@ import { commit } from '../actions/commit';
 import type { Entry } from '../persistence/entries';
 import { localChanged } from '../slices/local';
 import { syncReported } from '../slices/status';
-import { findAbsent, isSingleton } from './absence';
+import { findAbsent, isPreference } from './absence';
 
 /** Settles the records that are gone from the cloud: upload them again, or remove them here. */
 export const answerAbsence =
@@ -15,17 +15,21 @@ export const answerAbsence =
     // Some may have turned up since the question was asked.
     const pulled = await sync?.pull(cursor ?? undefined).catch(() => undefined);
     if (!pulled) throw new Refusal('iCloud can’t be reached. Try again later.');
-    const { absent } = findAbsent(entries, pulled.inventory);
+    const { absent, question } = findAbsent(entries, pulled.inventory);
 
     const stays = (entry: Entry) =>
-      entry.kind === 'receipt'
-        ? entry.id === deviceId
-        : choice === 'keep' || isSingleton(entry);
-    ledger.forget(absent.filter((entry) => !stays(entry)));
-    const kept = absent.filter((entry) => stays(entry) && !isSingleton(entry));
-    const again = [...kept, ...entries.filter(isSingleton)];
+      entry.kind === 'receipt' ? entry.id === deviceId : choice === 'keep';
+    // Another account's own settings stand: this device's could switch on its auto-clear.
+    const theirs = entries.filter(
+      (entry) =>
+        question?.otherAccount &&
+        isPreference(entry) &&
+        pulled.inventory.has(entry.ref),
+    );
+    ledger.forget([...absent.filter((entry) => !stays(entry)), ...theirs]);
+    const kept = absent.filter(stays);
     await ledger.mark(
-      again.map(({ ref }) => ref),
+      kept.map(({ ref }) => ref),
       () => 'new',
     );
     dispatch(localChanged({ cursor: null, unconfirmed: null }));

@@ -6,8 +6,10 @@ import type { Entry } from '../persistence/entries';
 import { localChanged } from '../slices/local';
 import { syncReported } from '../slices/status';
 import { findAbsent } from './absence';
+import { joinFirstSettings } from './firstSettings';
 
-const BATCH = 50;
+/** A long queue goes up over several cycles, so that a new edit never waits behind history. */
+const UPLOADS_PER_CYCLE = 100;
 
 /** This device could not store what the cycle brought. */
 export class StorageFault extends Error {}
@@ -30,27 +32,23 @@ async function doubtOldUploads({ getState, ledger, services }: Context) {
 }
 
 async function upload(context: Context, store: SyncStore, entries: Entry[]) {
-  const { dispatch, getState, ledger, services } = context;
-  for (let from = 0; from < entries.length; from += BATCH) {
-    const batch = entries.slice(from, from + BATCH);
-    const records = await ledger.read(batch);
-    const refs = batch.filter(({ state }) => state === 'new').map((e) => e.ref);
-    if (refs.length > 0) {
-      dispatch(
-        localChanged({ unconfirmed: { refs, at: services.device.now() } }),
-      );
-    }
-    // Nothing goes up that this device could forget it had made.
-    await persist(context);
-    await store.push(records);
-    await ledger.receive(records);
-    await persist(context);
+  const { dispatch, ledger, services } = context;
+  const records = await ledger.read(entries);
+  const refs = entries.filter(({ state }) => state === 'new').map((e) => e.ref);
+  if (refs.length > 0) {
+    dispatch(
+      localChanged({ unconfirmed: { refs, at: services.device.now() } }),
+    );
   }
-  if (getState().local.unconfirmed)
-    dispatch(localChanged({ unconfirmed: null }));
+  // Nothing goes up that this device could forget it had made.
+  await persist(context);
+  await store.push(records);
+  await ledger.receive(records);
+  await persist(context);
+  return records.length;
 }
 
-/** Pulls, merges and pushes once. True if the store has more ready to read. */
+/** Pulls, merges and pushes once. True if there is more to read or send. */
 export async function runCycle(context: Context, store: SyncStore) {
   const { dispatch, getState, ledger, aside } = context;
   await doubtOldUploads(context);
@@ -59,7 +57,7 @@ export async function runCycle(context: Context, store: SyncStore) {
   const { records, cursor, inventory, pending } = await store.pull(
     since ?? undefined,
   );
-  const { absent, question } = findAbsent(entries, inventory);
+  const { absent, behind, question } = findAbsent(entries, inventory);
   dispatch(syncReported({ mode: 'on', question, pending }));
   if (question?.otherAccount) return false;
 
@@ -69,6 +67,11 @@ export async function runCycle(context: Context, store: SyncStore) {
     aside.keep(`cloud/${text.length}/${text.slice(0, 200)}`, text);
     return false;
   }) as AnyRecord[];
+  await joinFirstSettings(context, valid);
+  await ledger.mark(
+    behind.map(({ ref }) => ref),
+    () => 'changed',
+  );
   await ledger.receive(valid);
   await persist(context);
   // The cursor moves only past what is on the disk, and not if it was reset meanwhile.
@@ -80,6 +83,9 @@ export async function runCycle(context: Context, store: SyncStore) {
   const queue = [...ledger.queued]
     .filter(({ ref }) => !held.has(ref))
     .sort((a, b) => b.updatedAt - a.updatedAt);
-  await upload(context, store, queue);
-  return pending > 0 && cursor !== since;
+  const batch = queue.slice(0, UPLOADS_PER_CYCLE);
+  const sent = batch.length > 0 ? await upload(context, store, batch) : 0;
+  if (getState().local.unconfirmed)
+    dispatch(localChanged({ unconfirmed: null }));
+  return (pending > 0 && cursor !== since) || (sent > 0 && sent < queue.length);
 }

@@ -4,11 +4,12 @@ import { refOf } from '@/domain/records/versions';
 import type { Device } from '@/services/interfaces/device';
 import { SyncError, type SyncStore } from '@/services/interfaces/sync';
 import type { Context } from '..';
-import { autoClear, dropOldTombstones } from '../actions/autoClear';
+import { autoClear } from '../actions/autoClear';
 import { edited, foregrounded, syncRequested, timePassed } from '../events';
 import { createTimer, oneAtATime } from '../listeners/tools';
 import { syncReported } from '../slices/status';
 import { runCycle, StorageFault } from './cycle';
+import { dropOldTombstones } from './tombstones';
 
 const TIME_LIMIT = 20 * SECOND;
 const POLL_EVERY = MINUTE;

@@ -93,3 +93,13 @@ test.each([
   await launch().alerts.openSettings(page);
   expect(notifyKit[opener]).toHaveBeenCalledTimes(1);
 });
+
+test('alerts count as off while one of their channels is turned off', async () => {
+  const { alerts } = launch();
+  const permissionWithBlocked = async (id) => {
+    notifyKit.getChannels.mockResolvedValueOnce([{ id, blocked: true }]);
+    return (await alerts.getAccess()).permission;
+  };
+  expect(await permissionWithBlocked('countdown')).toBe('granted');
+  expect(await permissionWithBlocked('alerts-bell')).toBe('denied');
+});

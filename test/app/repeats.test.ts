@@ -11,7 +11,7 @@ import {
 import { adjustShift, deleteShift, saveShift } from '@/store/actions/shifts';
 import { deleteTemplate, saveTemplate } from '@/store/actions/templates';
 import { selectRota, timelinesIn } from '@/store/selectors/shifts';
-import { aTemplate, clockOf } from '../support/builders';
+import { aShift, aTemplate, clockOf } from '../support/builders';
 import { createWorld } from '../support/world';
 
 // 12 January 2027 is a Tuesday.
@@ -129,6 +129,66 @@ describe('a weekly template', () => {
     expect(await schedule()).toEqual(AS_MADE);
   });
 
+  test('a new name leaves alone hours that were changed from a date on', async () => {
+    await phone.do(
+      saveFromDayOn({ ...dayOn('2027-01-21'), startMinutes: 420 }),
+    );
+    await phone.do(saveTemplate({ ...DAYS, name: 'Office' }, true));
+    expect(await schedule()).toEqual(AS_MADE.with(4, '21 07:00'));
+    expect(dayOn('2027-01-21').name).toBe('Office');
+  });
+
+  test('a day left out for an overlap returns once it fits', async () => {
+    await phone.save({ date: '2027-01-14', start: '18:00', finish: '20:00' });
+    await phone.do(saveTemplate({ ...DAYS, endMinutes: 1140 }, true));
+    expect(await schedule()).not.toContain('14 09:00');
+    await phone.do(saveTemplate(DAYS, true));
+    expect(await schedule()).toContain('14 09:00');
+  });
+
+  test('an edit removes no day for an overlap that sync had brought', async () => {
+    world.cloud.inject(
+      aShift({ updatedAt: 1, start: '16:00', finish: '20:00' }),
+    );
+    await world.jumpTo('2027-01-12 11:00');
+    await phone.do(saveTemplate({ ...DAYS, endMinutes: 1000 }, true));
+    expect(await schedule()).toEqual([...AS_MADE, '12 16:00'].sort());
+  });
+
+  test('stopping it keeps today as it was changed', async () => {
+    await phone.do(saveShift({ ...dayOn('2027-01-12'), startMinutes: 660 }));
+    await world.jumpTo('2027-01-12 10:00');
+    await phone.do(stopRepeat(DAYS.id));
+    expect(await schedule()).toEqual(['12 11:00']);
+  });
+
+  test('Undo keeps a day that was once removed and made afresh', async () => {
+    await phone.do(deleteShift(dayOn('2027-01-14')));
+    for (const weekly of [false, true])
+      await phone.do(saveTemplate(DAYS, weekly));
+    await phone.do(saveShift({ ...dayOn('2027-01-14'), startMinutes: 480 }));
+    await phone.do(undoLast());
+    expect(await schedule()).toEqual(AS_MADE);
+  });
+
+  test('the same move made on two devices gives one shift', async () => {
+    const tablet = await world.device({ synced: true, platform: 'tablet' });
+    const day = dayOn('2027-01-14');
+    world.cloud.hinting = false;
+    for (const device of [phone, tablet])
+      await device.do(saveShift({ ...day, date: '2027-01-15' }, day));
+    expect(await schedule(tablet)).toEqual(AS_MADE.with(1, '15 09:00'));
+  });
+
+  test('auto-clear on a clock that ran fast does not go on clearing', async () => {
+    await phone.do(chooseAutoClear('1d'));
+    await world.jumpTo('2027-02-12 08:00');
+    await world.jumpTo('2027-01-12 08:05');
+    await phone.do(chooseAutoClear('off'));
+    await world.jumpTo('2027-01-22 08:00');
+    expect(await schedule()).toEqual(AS_MADE);
+  });
+
   test('moving today’s break leaves the template and the other days alone', async () => {
     const [template] = phone.stored('template');
     await world.jumpTo('2027-01-12 11:00');
@@ -232,4 +292,32 @@ test('DuPont is 4 nights, 3 off, 3 days, 1 off, 3 nights, 3 off, 4 days and 7 of
   expect(runs.map((run) => run.length + run[0]).join(' ')).toBe(
     '4n 3o 3d 1o 3n 3o 4d 7o',
   );
+});
+
+test('a day removed before a repeat’s first day stays removed through an edit', async () => {
+  await world.jumpTo('2027-01-12 20:00');
+  await phone.do(saveTemplate(DAYS, true));
+  await phone.do(deleteShift(dayOn('2027-01-14')));
+  await phone.do(saveTemplate({ ...DAYS, weekdays: [4] }, true));
+  expect(await schedule()).toEqual(['21 09:00']);
+});
+
+test('editing a rotation’s template makes no shift that is already over', async () => {
+  await phone.do(
+    startRotation('Mine', {
+      anchor: '2027-01-12',
+      days: [NIGHTS, ...Array(6).fill(null)],
+    }),
+  );
+  await phone.do(
+    saveTemplate({ ...NIGHTS, startMinutes: 0, endMinutes: 420 }, false),
+  );
+  expect(await schedule()).toEqual(['12 22:00', '19 00:00']);
+});
+
+test('a second rotation from the same day does not silently replace the first', async () => {
+  const start = (...days) =>
+    phone.do(startRotation('Mine', { anchor: '2027-01-12', days }));
+  await start(DAYS, null);
+  await expect(start(DAYS, null, null)).rejects.toThrow('would overlap');
 });

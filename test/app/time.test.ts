@@ -1,5 +1,6 @@
 import { HOUR, MINUTE } from '@/domain/calendar';
 import { formatCountdown } from '@/domain/format';
+import { canStayLater } from '@/domain/shift/adjust';
 import { phaseAt } from '@/domain/shift/phase';
 import { statusAt } from '@/domain/shift/timeline';
 import { totalsOf } from '@/domain/shift/totals';
@@ -130,4 +131,28 @@ test('the one-second tick reaches no store, disk or widget, and stops when hidde
   expect(onAction).not.toHaveBeenCalled();
   expect(widget.show).not.toHaveBeenCalled();
   expect(phone.disk.writes).toBe(writes);
+});
+
+test('a shift worked in another zone can run late there, and stays over after a further flight', async () => {
+  const world = createWorld('2027-01-10 08:00');
+  const phone = await world.device();
+  await phone.save({ breaks: LUNCH });
+  phone.zone = 'Asia/Tokyo';
+  await world.jumpTo(at('2027-01-12 17:05', phone.zone));
+  expect(canStayLater(phone.today().focus, world.now)).toBe(true);
+  await phone.save({ start: '17:30', finish: '18:00' });
+  phone.zone = 'America/Los_Angeles';
+  await world.jumpTo(at('2027-01-12 11:00', phone.zone));
+  expect(phone.alerts()).toEqual([]);
+});
+
+test('a clock that once ran fast silences no shift after later travel', async () => {
+  const world = createWorld('2027-01-11 08:00');
+  const phone = await world.device();
+  await phone.save({ breaks: [{ at: '16:00' }] });
+  await world.jumpTo('2027-01-12 18:00');
+  await world.jumpTo('2027-01-11 08:05');
+  phone.zone = 'America/New_York';
+  await world.jumpTo(at('2027-01-12 15:00', phone.zone));
+  expect(phone.alerts()).toEqual(['16:00 start', '16:30 end']);
 });

@@ -138,3 +138,13 @@ test('export then import gives the same shifts, on this device and on another', 
     missedBreaks: 1,
   });
 });
+
+test('replacing with a changed rota keeps the breaks, and frees the days that are now off', async () => {
+  await importText(
+    phone,
+    'Tue 9-5, lunch 12:00 30m\nWed 9-5\nThu 9-5\nFri 9-5',
+  );
+  await importText(phone, 'Tue 9-6\nWed off\nThu 6pm-11pm', { replace: true });
+  expect(hours()).toEqual(['12 9-18', '14 18-23', '15 9-17']);
+  expect(phone.alerts()[0]).toBe('12:00 start');
+});

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { expect, LUNCH, test } from './support';
+import { expect, LUNCH, test, THREE_BREAKS } from './support';
 
 const SHORT_LUNCH = { ...LUNCH, length: 2 };
 
@@ -128,4 +128,13 @@ test('the rest-break check advises in the editor and in Hours, and never blocks 
   await app.shows({ 'rest-advice': /45 minutes.*Arbeitszeitgesetz/ });
   await app.tap('save-shift', 'open-schedule', 'open-hours');
   await expect(app.id('hours-day').nth(1)).toContainText('45 minutes');
+});
+
+test('a double tap acts once', async ({ open }) => {
+  const app = await open('2027-01-12 10:00');
+  await app.buyPro();
+  await app.plan({ breaks: THREE_BREAKS });
+  await app.id('skip-break').dblclick();
+  await app.id('break-now').dblclick();
+  await app.shows({ 'next-event': 'Break ends at 10:30' });
 });

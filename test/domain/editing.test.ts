@@ -68,6 +68,13 @@ describe('a shift whose lunch was taken at 12:10, and that was ended at 15:00', 
     expect(edit({ startMinutes: hm('09:15') })).toEqual(['12:10', '15:00']);
   });
 
+  test('keeps when the break was taken when its length is edited', () => {
+    expect(edit(aPlan({ breaks: [{ at: '12:00', length: 35 }] }))).toEqual([
+      '12:10',
+      '15:00',
+    ]);
+  });
+
   test('follows an edit of the very break or finish', () => {
     expect(edit(aPlan({ finish: '16:00', breaks: [{ at: '13:00' }] }))).toEqual(
       ['13:00', '16:00'],

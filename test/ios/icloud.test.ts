@@ -39,7 +39,7 @@ test('a placeholder is downloaded under its real name, and read on a later pull'
   expect(first).toMatchObject({
     records: [],
     pending: 1,
-    inventory: new Set(['shift/s']),
+    inventory: new Map([['shift/s', 5]]),
   });
   expect(CloudStorage.triggerSync).toHaveBeenCalledWith(NAME, 'documents');
   expect((await store.pull(first.cursor)).records).toEqual([shift]);

@@ -47,7 +47,9 @@ export function createMemoryCloud(now = () => 0) {
               .filter(({ place }) => place > Number(since))
               .map(({ record }) => copy(record)),
             cursor: String(count),
-            inventory: new Set(cloud.list.map(({ record }) => refOf(record))),
+            inventory: new Map(
+              cloud.list.map(({ record }) => [refOf(record), record.updatedAt]),
+            ),
             pending: 0,
           };
         },

@@ -116,6 +116,28 @@ describe('signing in to another iCloud account', () => {
     },
   );
 
+  test.each(['keep', 'remove'])(
+    'the answer "%s" leaves that account’s settings as they are',
+    async (choice) => {
+      world.now += 1000;
+      await a.do(changeSettings({ autoClear: '1d' }));
+      const settings = stranger.stored('settings');
+      await a.do(answerAbsence(choice));
+      expect([a, stranger].map((device) => device.stored('settings'))).toEqual([
+        settings,
+        settings,
+      ]);
+    },
+  );
+
+  test('an edit made there reaches the old account on signing back in', async () => {
+    await a.do(answerAbsence('keep'));
+    await a.do(saveShift({ ...doomed, date: '2027-06-09' }, doomed));
+    a.link = world.cloud.connect();
+    await a.start();
+    expect(dates(b)).toContain('2027-06-09');
+  });
+
   test('signing back in ends the question', async () => {
     a.link = world.cloud.connect();
     await a.start();

@@ -21,7 +21,7 @@ describe.each([
   test('starts empty', async () => {
     expect(await a.pull()).toMatchObject({
       records: [],
-      inventory: new Set(),
+      inventory: new Map(),
       pending: 0,
     });
   });
@@ -37,7 +37,7 @@ describe.each([
     expect(await cloud.connect().pull(first.cursor)).toEqual({
       records: [],
       cursor: first.cursor,
-      inventory: new Set(['shift/s', 'future/f']),
+      inventory: new Map(Object.entries({ 'shift/s': 2, 'future/f': 1 })),
       pending: 0,
     });
   });

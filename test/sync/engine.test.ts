@@ -1,8 +1,11 @@
+import { asStored, pastShifts } from '@/dev/history';
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/calendar';
+import { undoLast } from '@/store/actions/commit';
 import { changeSettings } from '@/store/actions/settings';
 import { deleteShift, saveShift } from '@/store/actions/shifts';
 import { selectSettings } from '@/store/selectors/records';
-import { aPlan, aShift } from '../support/builders';
+import { aPlan, aShift, momentAt } from '../support/builders';
+import { createDisk } from '../support/disk';
 import { createWorld } from '../support/world';
 
 const lunchAt = (time) => aPlan({ breaks: [{ at: time }] });
@@ -198,4 +201,64 @@ test('what a full device could not store is pulled again', async () => {
   b.disk.failing = false;
   await b.start();
   expect(lunch(b)).toEqual([13]);
+});
+
+test('Undo does not overwrite a later edit from another device', async () => {
+  await moveLunch(a, '13:00');
+  await moveLunch(b, '14:00');
+  await a.do(undoLast());
+  expect([lunch(a), lunch(b)]).toEqual([[14], [14]]);
+});
+
+test('a setting changed before a first sync resets none of the others', async () => {
+  await b.do(changeSettings({ warningMinutes: 5 }));
+  world.now += MINUTE;
+  const link = Object.assign(world.cloud.connect(), { offline: true });
+  const fresh = await world.device({ link, platform: 'desktop' });
+  await fresh.do(changeSettings({ viewMode: 'list' }));
+  link.offline = false;
+  await fresh.foreground();
+  expect(selectSettings(b.state())).toMatchObject({
+    warningMinutes: 5,
+    viewMode: 'list',
+  });
+});
+
+test('a phone and its copy, restored from a device backup, don’t write without end', async () => {
+  const { length } = world.cloud.writes;
+  await world.device({
+    synced: true,
+    disk: createDisk(b.disk.data),
+    permission: 'denied',
+  });
+  expect(world.cloud.writes).toHaveLength(length + 1);
+});
+
+test('an edit does not wait behind years of history', async () => {
+  const history = pastShifts(450, momentAt('2027-01-12 08:00'), world.newId);
+  const link = Object.assign(world.cloud.connect(), { refusing: true });
+  const old = await world.device({
+    link,
+    platform: 'desktop',
+    disk: createDisk(asStored(history)),
+  });
+  const { push } = link;
+  const gates = [];
+  link.refusing = false;
+  link.push = (records) =>
+    new Promise((resolve) => gates.push(() => resolve(push(records))));
+  await old.foreground();
+  await old.do(saveShift({ ...a.stored()[0], ...lunchAt('13:00') }));
+  for (const turn of [0, 1]) {
+    gates[turn]();
+    await world.settle();
+  }
+  expect(b.alerts()).toEqual(['13:00 start', '13:30 end']);
+});
+
+test('saving an untouched editor does not overwrite another device’s edit', async () => {
+  const [opened] = a.stored();
+  await moveLunch(b, '14:00');
+  await a.do(saveShift({ ...opened }, opened));
+  expect(lunch(b)).toEqual([14]);
 });

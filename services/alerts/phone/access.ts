@@ -7,6 +7,7 @@ export function createAccess() {
   let answered = false;
 
   async function getPermission(): Promise<AlertAccess['permission']> {
+    if (await system.isBlocked?.()) return 'denied';
     const { status, canAskAgain } = await Notifications.getPermissionsAsync();
     // Android 13 and later say "denied" before the person has been asked.
     const unasked = status === 'denied' && canAskAgain && !answered;

@@ -8,8 +8,10 @@ import type { Sound } from '@/domain/sounds';
 import { storedFile } from '@/services/sounds/phone/files';
 import type { AlertSystem } from './types';
 
+const CHANNEL_PREFIX = 'alerts-';
+
 /** A channel's sound can never change, so each sound has its own. */
-const channelIdOf = (sound: Sound) => `alerts-${sound.id}`;
+const channelIdOf = (sound: Sound) => CHANNEL_PREFIX + sound.id;
 
 async function createChannel(sound: Sound) {
   const id = channelIdOf(sound);
@@ -39,6 +41,10 @@ export const system: AlertSystem = {
     const { android } = await notifyKit.getNotificationSettings();
     return android.alarm !== AndroidNotificationSetting.DISABLED;
   },
+  isBlocked: async () =>
+    (await notifyKit.getChannels()).some(
+      ({ id, blocked }) => blocked && id.startsWith(CHANNEL_PREFIX),
+    ),
   openSettings: (page) =>
     page === 'exact-alarms'
       ? notifyKit.openAlarmPermissionSettings()

@@ -10,6 +10,8 @@ export interface Ring {
 /** What differs between iOS and Android. */
 export interface AlertSystem {
   isExact(): Promise<boolean>;
+  /** Whether a channel for break alerts has been turned off. */
+  isBlocked?(): Promise<boolean>;
   openSettings: NonNullable<AlertService['openSettings']>;
   ringOf(sound: Sound, fallback: Sound): Ring;
   createChannel?(sound: Sound): Promise<unknown>;

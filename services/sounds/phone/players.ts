@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 import { SECOND } from '@/domain/calendar';
 import type { Sound } from '@/domain/sounds';
 import { builtInAsset } from '../builtIn';
@@ -21,7 +22,8 @@ function open(source: string | number) {
     giveUp();
     // A released player throws when read, so no late update may reach it.
     player.removeAllListeners('playbackStatusUpdate');
-    player.pause();
+    // On iOS a pause ends the audio session, under the next sound too; release stops it.
+    if (Platform.OS !== 'ios') player.pause();
     player.remove();
     player.release();
   }

@@ -30,7 +30,7 @@ export function createAudioPlayer(source) {
     play: () => change({ playing: true }),
     pause: () => change({ playing: false }),
     remove: () => change({}),
-    release: () => change({ released: true }),
+    release: () => change({ released: true, playing: false }),
   };
   function change(fields) {
     if (player.released) throw new Error('The player was released');
