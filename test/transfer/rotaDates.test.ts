@@ -103,3 +103,18 @@ describe('day and month order', () => {
     ]);
   });
 });
+
+test.each([
+  ['Tue 9-5\nWed off\nThu annual leave\nWed off', '01-13 01-14'],
+  ['Mon-Wed holiday', '01-11 01-12 01-13'],
+  ['Mon-Thu 9-5 except Wed', '01-13'],
+  ['Mon\tTue\tWed\n9-5\tOFF\t', '01-12'],
+  ['Day,Start,End\nMon,9,5\nTue,OFF,', '01-12'],
+  ['Wed off\nWed 9-5', ''],
+  [',Mon,Tue\nBar,9-5,off\nKitchen,off,6-11', ''],
+  [',Mon,Tue,Wed\nSam,9-5,OFF,\nJo,2-10,,OFF', ''],
+  ['Employee,Day,Start,End\nSam,Mon,9,5\nJo,Tue,OFF,', ''],
+  ['Mon not off\nTue off?\nWed afternoon off\nThu leave cancelled', ''],
+])('the days that %j clearly gives as off are “%s”', (text, dates) => {
+  expect(paste(text).daysOff.join(' ').replaceAll('2027-', '')).toBe(dates);
+});

@@ -10,14 +10,21 @@ import { withoutTeamRows } from './people';
 import type { Context } from './shifts';
 import { has } from './tokens';
 
-/** "Wed off" takes Wednesday out of "Mon-Fri 9-5". */
-function shiftsOf(outcomes: Outcome[]) {
-  const off = new Set(outcomes.flatMap(({ daysOff }) => daysOff));
-  return outcomes.flatMap(({ entry, shifts }) =>
-    has(entry.days, 'to')
-      ? shifts.filter(({ date }) => !off.has(date))
-      : shifts,
+/** "Wed off" takes Wednesday out of "Mon-Fri 9-5", but gives way to "Wed 9-5". */
+function shiftsAndDaysOff(outcomes: Outcome[]) {
+  const free = new Set(
+    outcomes.flatMap(({ off, dates }) => (off ? dates : [])),
   );
+  const isRun = ({ entry }: Outcome) => has(entry.days, 'to');
+  const shifts = outcomes.flatMap((each) =>
+    isRun(each)
+      ? each.shifts.filter(({ date }) => !free.has(date))
+      : each.shifts,
+  );
+  outcomes
+    .filter((each) => !each.off && !isRun(each))
+    .forEach(({ dates }) => dates.forEach((date) => free.delete(date)));
+  return { shifts, daysOff: [...free] };
 }
 
 /** Reads the shifts in a pasted message or spreadsheet. */
@@ -65,5 +72,5 @@ export function readRota(
     const reason = `This date has the ${dayFirst ? 'day' : 'month'} first, so every date was read that way.`;
     skipped.unshift(note(oddDate, reason));
   }
-  return { shifts: shiftsOf(outcomes), skipped, withdrawn: [] };
+  return { ...shiftsAndDaysOff(outcomes), skipped, withdrawn: [] };
 }

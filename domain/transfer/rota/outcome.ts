@@ -12,6 +12,9 @@ import { has, is, isTime, only, textOf } from './tokens';
 /** Marks that mean a day off only where no hours stand beside them. */
 const QUIET_OFF =
   /^\W*(-|x|o|r|al|do|bh|rest|free|none|nil|closed|n\/?a|(bank|public) holiday)\W*$/i;
+/** A day off that is only asked for, taken back or a part of the day. */
+const HARDLY_OFF =
+  /\?|\b(maybe|might|if|tbc|request(ed)?|pending|declined|half|morning|afternoon|evening|early|pm|(?<!i )am)\b|(off|leave|holiday|a\/l)\W+(is )?cancel/i;
 const WEEK_TITLE =
   /\b(rota|roster|schedule|shifts|week) (for|from|starting)\b/i;
 const TITLE =
@@ -22,7 +25,9 @@ export interface Outcome {
   entry: Entry;
   shifts: FoundShift[];
   skipped: SkippedItem[];
-  daysOff: IsoDate[];
+  /** The dates that it speaks of, even if its hours can't be read. */
+  dates: IsoDate[];
+  off?: boolean;
 }
 
 function whyNoDay({ details, week, source }: Entry, context: Context) {
@@ -67,7 +72,7 @@ function whyNoHours(entry: Entry, dates: IsoDate[], context: Context) {
   );
 }
 
-function read(entry: Entry, context: Context): Partial<Outcome> {
+function read({ entry, dates }: Outcome, context: Context): Partial<Outcome> {
   const { source, days, details, week, remark } = entry;
   const noted = (reason: string) => ({ skipped: [note(source, reason)] });
   if (entry.tooLong)
@@ -76,16 +81,17 @@ function read(entry: Entry, context: Context): Partial<Outcome> {
   if (remark) return noted(remark);
   if (days.length === 0) return noted(whyNoDay(entry, context));
 
-  const dates = readDates(days, context);
+  dates.push(...readDates(days, context));
   const [snag] = only(details, 'zone', 'doubt', 'off');
   const hasHours = has(details, 'range');
   const marks = textOf(details);
   const isOff =
-    has(details, 'off') || (marks.length < 40 && QUIET_OFF.test(marks));
-  if (isOff && !details.some(isTime) && !has(details, 'clock')) {
+    (has(details, 'off') || (marks.length < 40 && QUIET_OFF.test(marks))) &&
+    !HARDLY_OFF.test(marks);
+  if (isOff && !has(details, 'range', 'clock', 'doubt')) {
     return {
       ...noted(`Not working on ${quoted(textOf(days))}: a day off.`),
-      daysOff: dates,
+      off: true,
     };
   }
   if (is(snag, 'zone')) {
@@ -104,10 +110,10 @@ function read(entry: Entry, context: Context): Partial<Outcome> {
 }
 
 export function outcomeOf(entry: Entry, context: Context): Outcome {
-  const nothing = { entry, shifts: [], skipped: [], daysOff: [] };
+  const outcome = { entry, shifts: [], skipped: [], dates: [] };
   try {
-    return { ...nothing, ...read(entry, context) };
+    return { ...outcome, ...read(outcome, context) };
   } catch (error) {
-    return { ...nothing, skipped: [problemFrom(entry.source, error)] };
+    return { ...outcome, skipped: [problemFrom(entry.source, error)] };
   }
 }

@@ -4,6 +4,12 @@ import type { Outcome } from './outcome';
 
 /** A row's label may be a role, unless two labels are at work at once. */
 function listsSeveralPeople(outcomes: Outcome[]) {
+  const people = outcomes.flatMap(({ entry: { owner }, shifts, off }) =>
+    owner?.isPerson && (off || shifts.length > 0)
+      ? [owner.name.toLowerCase()]
+      : [],
+  );
+  if (new Set(people).size > 1) return true;
   const owned = outcomes
     .flatMap(({ entry: { owner }, shifts }) =>
       owner
@@ -11,12 +17,12 @@ function listsSeveralPeople(outcomes: Outcome[]) {
         : [],
     )
     .sort((a, b) => a.from - b.from);
-  return owned.some(({ name, isPerson, shift, from }, at) => {
+  return owned.some(({ name, shift, from }, at) => {
     const next = owned[at + 1];
     return (
       next &&
       next.name.toLowerCase() !== name.toLowerCase() &&
-      (isPerson || next.from < from + planLength(shift))
+      next.from < from + planLength(shift)
     );
   });
 }
@@ -29,7 +35,12 @@ export const withoutTeamRows = (outcomes: Outcome[]): Outcome[] =>
         const reason =
           'This table lists several people. Paste its headings with only your own rows.';
         return owner
-          ? { ...outcome, shifts: [], skipped: [problem(source, reason)] }
+          ? {
+              ...outcome,
+              shifts: [],
+              dates: [],
+              skipped: [problem(source, reason)],
+            }
           : outcome;
       })
     : outcomes;
