@@ -52,6 +52,8 @@ test('an added period has its own hours', () => {
 describe('importing a changed repeat', () => {
   const daily = repeat('FREQ=DAILY;COUNT=3');
   const ids = idsOf(read(calendar(daily)));
+  const withdrawnBy = ({ withdrawn }) =>
+    ids.filter((id) => withdrawn.includes(id));
 
   test('a moved date keeps its ID', () => {
     const reading = read(
@@ -81,20 +83,39 @@ describe('importing a changed repeat', () => {
   ])('an excluded or cancelled date is withdrawn (%#)', (events) => {
     const reading = read(calendar(...events));
     expect(idsOf(reading)).toEqual([ids[0], ids[2]]);
-    expect(reading.withdrawn).toEqual([ids[1]]);
+    expect(withdrawnBy(reading)).toEqual([ids[1]]);
   });
 
   test('a cancelled repeat withdraws all its dates', () => {
-    expect(read(calendar([...daily, 'STATUS:CANCELLED']))).toMatchObject({
-      shifts: [],
-      withdrawn: ids,
-    });
+    const reading = read(calendar([...daily, 'STATUS:CANCELLED']));
+    expect([reading.shifts, withdrawnBy(reading)]).toEqual([[], ids]);
   });
 
   test('a repeat that now ends sooner withdraws its later dates', () => {
     const reading = read(calendar(repeat('FREQ=DAILY;UNTIL=20270111T235959Z')));
     expect(idsOf(reading)).toEqual([ids[0]]);
-    expect(reading.withdrawn.slice(0, 2)).toEqual(ids.slice(1));
+    expect(withdrawnBy(reading)).toEqual(ids.slice(1));
+  });
+
+  test.each([1, 2])(
+    'a repeat cut to a count of %i withdraws its later dates',
+    (count) => {
+      const reading = read(calendar(repeat(`FREQ=DAILY;COUNT=${count}`)));
+      expect(idsOf(reading)).toEqual(ids.slice(0, count));
+      expect(withdrawnBy(reading)).toEqual(ids.slice(count));
+    },
+  );
+
+  test('a lower count is followed after many other repeats, and years ahead', () => {
+    const others = Array.from({ length: 20 }, (_, at) => [
+      `UID:${at}`,
+      ...daily,
+    ]);
+    const run = (count) =>
+      read(
+        calendar(...others, repeat(`FREQ=DAILY;COUNT=${count}`, '20290111')),
+      );
+    expect(run(3).withdrawn).toContain(idsOf(run(4)).at(-1));
   });
 
   test('a change to “this and future” dates moves them all', () => {

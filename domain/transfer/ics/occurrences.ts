@@ -8,12 +8,15 @@ import { LAST_DAY } from './zones';
 /** Some apps write "for ever" as a last date that is decades away. */
 const ENDLESS_AFTER_MONTHS = 240;
 export const YEARS_SEARCHED = 30;
+const YEAR = 366 * DAY;
+/** Each repeat may withdraw this many dates, whatever the others have used. */
+const OWN_SPARE_DATES = 31;
 
 const midnight = (date: string) => dayNumber(date) * DAY;
 
-export interface Occurrences {
+interface Occurrences {
   starts: Wall[];
-  /** Starts that the pattern would give in the coming year, had it not ended. */
+  /** Starts that the pattern would give for another year, had it not ended. */
   dropped: Wall[];
   /** For a repeat with no end, the 12 months that were read. */
   window?: { from: Wall; before: Wall };
@@ -58,24 +61,24 @@ export function occurrencesOf(
 
   const starts = [start.wall];
   const dropped: Wall[] = [];
-  const horizon = today + 366 * DAY;
   const limit = until
-    ? Math.max(until.wall + DAY, horizon)
-    : Math.max(today, start.wall) + YEARS_SEARCHED * 366 * DAY;
+    ? Math.max(today, until.wall) + YEAR
+    : Math.max(today, start.wall) + YEARS_SEARCHED * YEAR;
   for (const wall of following(limit)) {
     const ended =
       starts.length >= (count ?? Infinity) ||
       (until && isPast(wall, until, start, context));
-    if (!ended) checkShiftCount(starts.push(wall));
-    // "This and following" ends a repeat by giving it a last date.
-    else if (
-      until &&
-      wall < horizon &&
-      wall > today - 92 * DAY &&
-      context.spare.dates-- > 0
-    )
-      dropped.push(wall);
-    else break;
+    if (!ended) {
+      checkShiftCount(starts.push(wall));
+      continue;
+    }
+    // "This and following" ends a repeat with a last date or a lower count.
+    const horizon = Math.max(today, starts.at(-1) ?? 0) + YEAR;
+    if (wall >= horizon || wall <= today - 92 * DAY) break;
+    // A shift that is over stays, and no zone is two days behind.
+    if (wall < today - 2 * DAY) continue;
+    if (dropped.length >= OWN_SPARE_DATES && context.spare.dates-- <= 0) break;
+    dropped.push(wall);
   }
   return { starts, dropped, barren: !until && starts.length < (count ?? 0) };
 }
