@@ -7,7 +7,7 @@ import {
   MAX_PASTE_CHARACTERS,
 } from '@/domain/transfer/reading';
 import { GB, US } from '../support/builders';
-import { faultsIn, paste, TODAY, understood } from './rotaSupport';
+import { faultsIn, paste, problemsOf, TODAY, understood } from './rotaSupport';
 
 const RUNS = { seed: 8, numRuns: 1000 };
 
@@ -92,4 +92,17 @@ test('the most shifts allowed are read, and one more is refused', () => {
 
 test('too long a text is refused', () => {
   expect(() => paste('x'.repeat(MAX_PASTE_CHARACTERS + 1))).toThrow(Refusal);
+});
+
+test.each([
+  ['lines', '1,\n'.repeat(20_001)],
+  ['days', '1/1-1/4 off\n'.repeat(250)],
+])('a text with too many %s is refused, though it has no shifts', (_, text) => {
+  expect(() => paste(text)).toThrow(/more than 20,000 lines or days/);
+});
+
+test('a day with hundreds of breaks is one problem', () => {
+  expect(problemsOf(paste(`Mon 9-5 break ${'9x5m '.repeat(50)}`))).toEqual([
+    expect.stringMatching(/too many hours or breaks/),
+  ]);
 });

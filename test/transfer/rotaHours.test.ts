@@ -145,6 +145,7 @@ test.each([
 test.each([
   ['Mon 9-5 Ward 7a', 'Ward 7a'],
   ['Mon Ward 7 - 9-5', 'Ward 7'],
+  ['Mon 9-5 at 5 High St', '5 High St'],
   ['Mon 9-5 beds 6-10', 'beds 6-10'],
   ['Mon 9-5 A&E (Majors)', 'A&E (Majors)'],
   ['Mon 9-5 (on-call) 😊', 'on-call'],
@@ -155,4 +156,20 @@ test.each([
   expect(understood(text).map((shift) => [hoursOf(shift), shift.name])).toEqual(
     [['09:00-17:00', name]],
   );
+});
+
+test.each([
+  'Thu 11-3, 5-close',
+  'Thu 11-3, 5pm-close',
+  'Thu 11-3 and 5 till late',
+  'Thu 11-3 / 5 - CL',
+  'Thu 11-3, 5-?',
+  'Thu 11-3 and from 5',
+  'Thu open-9, 11-3',
+  'Thu 11-3\n5-close',
+  'Day,Shift 1,Shift 2\nThu,11-3,5-close',
+])('the half of %j that lacks a time is a problem', (text) => {
+  const reading = paste(text);
+  expect(reading.shifts.map(lineOf)).toEqual(['01-14 11:00-15:00']);
+  expect(problemsOf(reading)).toHaveLength(1);
 });

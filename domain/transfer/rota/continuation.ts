@@ -1,7 +1,8 @@
 import type { Entry } from './entries';
 import { shorten } from './findings';
 import { joinDays, phrases } from './phrases';
-import { CELL_GAP, has, is, isTime, only } from './tokens';
+import { hintIn } from './timeOfDay';
+import { CELL_GAP, has, is, isTime, only, textOf } from './tokens';
 
 function addsTo(above: Entry, { details }: Entry) {
   const waiting = !has(above.details, 'range');
@@ -11,7 +12,9 @@ function addsTo(above: Entry, { details }: Entry) {
     return (
       waiting &&
       details.length <= 3 &&
-      (has(details, 'off') || details.some(isTime))
+      (has(details, 'off') ||
+        details.some(isTime) ||
+        (above.details.length <= 1 && !!hintIn('', [textOf(details)])))
     );
   }
   // With words of its own, a second line of hours may have a misspelt day.

@@ -1,9 +1,9 @@
 import {
   addDays,
-  addMonths,
   datesIn,
   daysBetween,
   isIsoDate,
+  monthOf,
   weekdayOf,
   weekdaysFrom,
   weekOf,
@@ -11,7 +11,7 @@ import {
   type IsoDate,
 } from '../../calendar';
 import { formatDate, formatWeekday, type Locale } from '../../format';
-import { quoted, Unreadable } from './findings';
+import { checkSize, quoted, Unreadable } from './findings';
 import { isBareWeekday } from './phrases';
 import { is, type DayRef, type Token, type TokenOf } from './tokens';
 
@@ -31,6 +31,7 @@ export interface DateContext {
   weekUnknown?: boolean;
   month?: Pick<DayRef, 'month' | 'year'>;
   latest?: IsoDate;
+  datesRead?: number;
 }
 
 const isoDate = (year: number, month: number, day: number) =>
@@ -57,7 +58,9 @@ function nearbyMonth(day: number, ref: DayRef, context: DateContext) {
   const from = context.week ?? context.latest ?? context.today;
   const dates = [-1, 0, 1]
     .map(
-      (step) => addMonths(from, step).slice(0, 8) + `${day}`.padStart(2, '0'),
+      (step) =>
+        addDays(`${monthOf(from)}-15`, 30 * step).slice(0, 8) +
+        `${day}`.padStart(2, '0'),
     )
     .filter(isIsoDate)
     .filter((date) => daysBetween(from, date) > -7)
@@ -159,6 +162,11 @@ function restOfSpan(
 /** Every date in a list of days and spans, once each. */
 export function readDates(tokens: Token[], context: DateContext) {
   const dates = new Set<IsoDate>();
+  const add = (date: IsoDate) => {
+    context.datesRead = (context.datesRead ?? 0) + 1;
+    checkSize(context.datesRead);
+    dates.add(date);
+  };
   let first: { day: DayRef; date: IsoDate } | undefined;
   tokens.forEach((token, at) => {
     if (!is(token, 'day')) return;
@@ -166,7 +174,7 @@ export function readDates(tokens: Token[], context: DateContext) {
       if (is(tokens[at + 1], 'to') && is(tokens[at + 2], 'day')) {
         throw new Unreadable('Put commas between days that aren’t a run.');
       }
-      restOfSpan(first, token, context).forEach((date) => dates.add(date));
+      restOfSpan(first, token, context).forEach(add);
       return;
     }
     // In "3rd and 4th March", the month covers both.
@@ -177,7 +185,7 @@ export function readDates(tokens: Token[], context: DateContext) {
       token.day.day && is(later, 'day') ? later.day : token.day;
     const day = { ...token.day, month, year };
     first = { day, date: readDate({ ...token, day }, context) };
-    dates.add(first.date);
+    add(first.date);
   });
   return [...dates];
 }

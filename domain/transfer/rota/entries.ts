@@ -1,6 +1,7 @@
 import { splitWeekHeading } from './headings';
 import { phrases } from './phrases';
-import { has, is, isTime, only, type Token } from './tokens';
+import { hintBelow } from './timeOfDay';
+import { has, is, isTime, only, textOf, type Token } from './tokens';
 
 /** Some days and what was written about them. Either may be missing. */
 export interface Entry {
@@ -9,6 +10,10 @@ export interface Entry {
   details: Token[];
   /** The week's heading, which comes into force at this entry. */
   week?: Token[];
+  /** Words apart from its details that may say the time of day, such as a row's label. */
+  labels?: string[];
+  /** Whatever stands before the first day of its line. */
+  lead?: Token[];
   /** Whose row it is, in a table that may list several people. */
   owner?: { name: string; isPerson: boolean };
   /** Why there is nothing to read. */
@@ -95,9 +100,23 @@ export function entriesIn(tokens: Token[], source: string): Entry[] {
     return [{ source, days: only(tokens, 'day'), details }];
   }
   const { heading, rest } = splitWeekHeading(tokens);
-  return groupsIn(withoutGreeting(phrases(rest))).map((group, at) => ({
+  const line = phrases(rest);
+  const lead = line.slice(
+    0,
+    Math.max(
+      0,
+      line.findIndex((token) => is(token, 'day', 'range')),
+    ),
+  );
+  // "Nights:" covers its whole line, unless another such word follows.
+  const colons = line.filter(({ text }) => text.trim() === ':');
+  const covers = colons.length === 1 && colons[0] === lead.at(-1);
+  const isLabel = hintBelow(lead)?.sure;
+  return groupsIn(withoutGreeting(line)).map((group, at) => ({
     source,
     ...group,
+    lead: at === 0 ? lead : undefined,
+    labels: isLabel && (at === 0 || covers) ? [textOf(lead)] : [],
     week: at === 0 && heading.length > 0 ? heading : undefined,
   }));
 }

@@ -3,6 +3,7 @@ import { Refusal } from '../../refusal';
 import { MAX_IMPORT_SHIFTS, type SkippedItem } from '../reading';
 
 const MAX_SOURCE_LENGTH = 120;
+const MAX_PIECES = 4 * MAX_IMPORT_SHIFTS;
 
 /** One line or event can't be read. It is listed, and the rest go on. */
 export class Unreadable extends Error {}
@@ -38,6 +39,14 @@ export const problem = (source: string, reason: string): SkippedItem => ({
 export function problemFrom(source: string, error: unknown) {
   if (error instanceof Unreadable) return problem(source, error.message);
   throw error;
+}
+
+/** Bounds the work on a text whose lines and days give no shifts. */
+export function checkSize(count: number) {
+  if (count <= MAX_PIECES) return;
+  throw new Refusal(
+    `That is more than ${MAX_PIECES.toLocaleString('en-GB')} lines or days, the most that one import can take. Try a shorter period.`,
+  );
 }
 
 export function checkShiftCount(count: number) {

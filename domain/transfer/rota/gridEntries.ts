@@ -33,6 +33,10 @@ function rowEntries({ source, cells, days }: Row, corner: string): Entry[] {
     label && !week && role !== 'hours'
       ? { name: label, isPerson: kind === 'person' || kind === 'label' }
       : undefined;
+  const labels = [
+    owner?.isPerson === false && role !== 'day' ? label : '',
+    kind === 'day' ? '' : corner,
+  ];
 
   // A day's heading may be merged over its start and its finish.
   const pairs = (at: number) =>
@@ -52,7 +56,7 @@ function rowEntries({ source, cells, days }: Row, corner: string): Entry[] {
     ) {
       details.push(CELL_GAP, { kind: 'name', text: label });
     }
-    return [{ source, days: days[at] ?? [], details, owner }];
+    return [{ source, days: days[at] ?? [], details, owner, labels }];
   });
   const [entry = { source, days: [], details: [] }, ...rest] = entries;
   const remark = cells.length === 0 ? 'Column headings.' : undefined;

@@ -2,6 +2,7 @@ import { MINUTES_PER_DAY, wrap } from '../../calendar';
 import { formatClock } from '../../format';
 import { quoted, Unreadable } from './findings';
 import type { ClockHabit } from './habits';
+import type { Hint } from './timeOfDay';
 import type { TokenOf } from './tokens';
 
 export const HALF_DAY = 720;
@@ -10,9 +11,9 @@ const LONGEST_LIKELY = 16 * 60;
 type Range = TokenOf<'range'>;
 
 /** What else can settle whether an hour is in the morning. */
-export interface Clues {
-  /** The words around the hours, such as "night". */
-  words: string;
+interface Clues {
+  /** From a word beside the hours or above them, such as "night". */
+  hint?: Hint;
   /** The finish of the shift before it on the same day. */
   after?: number;
   /** Another shift follows on the same day. */
@@ -42,16 +43,6 @@ function likelyStart(range: Range, length: number, clues: Clues) {
   const morning = range.from.minutes % HALF_DAY;
   const evening = morning + HALF_DAY;
   const hour = Math.floor(morning / 60);
-  const says = (pattern: RegExp) => pattern.test(clues.words);
-  if (says(/\b(over|to)?nights?\b/i)) return hour === 0 ? morning : evening;
-  if (says(/\b(eve|evenings?|dinner|twilight)\b/i) && hour < 11) return evening;
-  if (says(/\b(lates?|close|closing)\b/i) && hour < 7) return evening;
-  if (
-    says(/\b(early|earlies|mornings?|breakfast|open|opening)\b/i) &&
-    hour > 2
-  ) {
-    return morning;
-  }
   if (clues.after !== undefined) {
     return morning >= clues.after ? morning : evening;
   }
@@ -92,6 +83,48 @@ function startAndLength(range: Range, clues: Clues): [number, number] {
   return [likelyStart(range, length, clues), length];
 }
 
+/** The start that a word such as "night" points to, if it has any bearing. */
+function hintedStart(range: Range, { part }: Hint) {
+  const morning = range.from.minutes % HALF_DAY;
+  const evening = morning + HALF_DAY;
+  const hour = Math.floor(morning / 60);
+  if (part === 'night') {
+    if (hour >= 1 && hour <= 3) throw unclear(range);
+    return hour === 0 ? morning : evening;
+  }
+  if (part === 'evening' && hour < 11) {
+    // Under "Evenings", a Saturday's 9-5 is hardly 21:00-05:00.
+    if (evening + faceLength(range) > MINUTES_PER_DAY + 180)
+      throw unclear(range);
+    return evening;
+  }
+  if (part === 'late' && hour < 7) return evening;
+  if (part === 'early' && hour > 2) return morning;
+  const passesNoon = range.to.minutes < morning;
+  return part === 'day' && hour > 4 && passesNoon ? morning : undefined;
+}
+
+function withHint(range: Range, clues: Clues): [number, number] {
+  const { from, to } = range;
+  const { hint } = clues;
+  const isLong =
+    wrap(to.minutes - from.minutes, MINUTES_PER_DAY) > LONGEST_LIKELY;
+  const isOpen =
+    from.style === 'open' &&
+    (to.style === 'open' || (to.style === '24-hour' && isLong));
+  const start = hint && isOpen ? hintedStart(range, hint) : undefined;
+  if (start === undefined) return startAndLength(range, clues);
+  const looks24Hour =
+    to.style !== 'open' ||
+    (clues.habit === 'unpadded' &&
+      !from.bare &&
+      to.minutes - from.minutes >= 120);
+  if (hint?.sure && !looks24Hour) return [start, faceLength(range)];
+  const usual = startAndLength(range, clues);
+  if (usual[0] !== start) throw unclear(range);
+  return usual;
+}
+
 /** Start and finish in minutes from the day's first midnight. */
 export function readHours(range: Range, clues: Clues) {
   if (Number.isNaN(range.from.minutes + range.to.minutes)) {
@@ -99,7 +132,7 @@ export function readHours(range: Range, clues: Clues) {
       `${quoted(range.text)} has a time that doesn’t exist.`,
     );
   }
-  const [start, length] = startAndLength(range, clues);
+  const [start, length] = withHint(range, clues);
   if (length === 0) {
     throw new Unreadable(
       `Finish must differ from start: both are ${formatClock(start, { hour12: false })}.`,

@@ -2,7 +2,7 @@ import type { IsoDate } from '../../calendar';
 import type { Locale } from '../../format';
 import { Refusal } from '../../refusal';
 import { MAX_PASTE_CHARACTERS, type Reading } from '../reading';
-import { checkShiftCount, note } from './findings';
+import { checkShiftCount, checkSize, note } from './findings';
 import { clockHabit, dateInOtherOrder, deviceDayFirst } from './habits';
 import { layOut } from './layout';
 import { outcomeOf, type Outcome } from './outcome';
@@ -33,12 +33,17 @@ export function readRota(
   today: IsoDate,
   locale: Locale,
 ): Reading {
-  if (text.length > MAX_PASTE_CHARACTERS) {
+  // One character may stand for as many as 18.
+  if (
+    Math.max(text.length, text.normalize('NFKC').length / 2) >
+    MAX_PASTE_CHARACTERS
+  ) {
     throw new Refusal(
       `That text is over ${MAX_PASTE_CHARACTERS.toLocaleString('en-GB')} characters, the most that one import can take. Paste it in parts.`,
     );
   }
   const entries = layOut(text);
+  checkSize(entries.length);
   const tokens = entries.flatMap(({ week = [], days, details }) => [
     ...week,
     ...days,

@@ -1,6 +1,7 @@
 import { columnsIn, type Column } from './columns';
 import { continued } from './continuation';
 import { entriesIn, type Entry } from './entries';
+import { checkSize } from './findings';
 import { gridUnder, nextRow, type Grid } from './grid';
 import { gridEntries, weekIn } from './gridEntries';
 import { recordIn } from './record';
@@ -62,6 +63,7 @@ const isLoose = (tokens: Token[]) =>
 export function layOut(text: string): Entry[] {
   const lines: Entry[][] = [];
   const rows = rowsIn(text);
+  checkSize(rows.length);
   let table: Table | undefined;
   // The last line that named a day, while later lines may still add to it.
   let open: { entries: Entry[]; until: number } | undefined;

@@ -7,7 +7,8 @@ import { note, problemFrom, quoted, Unreadable } from './findings';
 import { enterMonth, enterWeek } from './headings';
 import { isBareWeekday } from './phrases';
 import { shiftsOn, type Context } from './shifts';
-import { has, is, isTime, only, textOf } from './tokens';
+import { hintBelow } from './timeOfDay';
+import { has, is, isTime, only, textOf, type Token } from './tokens';
 
 /** Marks that mean a day off only where no hours stand beside them. */
 const QUIET_OFF =
@@ -30,10 +31,30 @@ export interface Outcome {
   off?: boolean;
 }
 
+/** A new week ends "Nights", unless that stood over the first week's heading too. */
+function passHeading(context: Context) {
+  if (context.above?.over === 'hours') context.above = undefined;
+  else if (context.above) context.above.over = 'weeks';
+}
+
+/** A passing mention of other shifts only casts doubt on "Nights". */
+function heed(tokens: Token[], context: Context, isHeading: boolean) {
+  const hint = hintBelow(tokens);
+  const part = context.above?.part;
+  if (hint?.sure && isHeading) context.above = hint;
+  else if (hint && hint.part !== part) {
+    context.above = { part: part === 'night' ? part : hint.part, sure: false };
+  }
+}
+
 function whyNoDay({ details, week, source }: Entry, context: Context) {
   if (/^\W*(sub)?total/i.test(source) && !has(details, 'range'))
     return 'A total.';
-  if (enterMonth(details, context)) return 'A heading for the month.';
+  if (enterMonth(details, context)) {
+    passHeading(context);
+    return 'A heading for the month.';
+  }
+  heed(details, context, true);
   if (only(details, 'number').some(({ text }) => /^ ?[45]\d{4}\b/.test(text))) {
     throw new Unreadable(
       'Its dates are plain numbers. Format the cells as dates and times, then copy them again.',
@@ -41,6 +62,7 @@ function whyNoDay({ details, week, source }: Entry, context: Context) {
   }
   // The 2027 of a title is a year, and not 20:27.
   if (
+    has(details, 'unused') ||
     details.some((token) => isTime(token) && !/^ ?20[2-9]\d$/.test(token.text))
   ) {
     throw new Unreadable(
@@ -60,7 +82,12 @@ function whyNoHours(entry: Entry, dates: IsoDate[], context: Context) {
   const isWeek = has(days, 'to')
     ? dates.length >= 5 && dates.length <= 7
     : WEEK_TITLE.test(source.slice(0, 200));
-  if (isDated && !time && isWeek) {
+  const isHeading = !!isDated && !time && isWeek;
+  if (isHeading) passHeading(context);
+  [entry.lead ?? [], details].forEach((words) =>
+    heed(words, context, isHeading),
+  );
+  if (isHeading) {
     enterWeek([first], context);
     return 'A heading for the week.';
   }
@@ -77,6 +104,8 @@ function read({ entry, dates }: Outcome, context: Context): Partial<Outcome> {
   const noted = (reason: string) => ({ skipped: [note(source, reason)] });
   if (entry.tooLong)
     throw new Unreadable('This line is too long. Give each day its own.');
+  if (week) passHeading(context);
+  if (entry.lead && has(details, 'range')) heed(entry.lead, context, false);
   if (week) enterWeek(week, context);
   if (remark) return noted(remark);
   if (days.length === 0) return noted(whyNoDay(entry, context));
@@ -88,7 +117,11 @@ function read({ entry, dates }: Outcome, context: Context): Partial<Outcome> {
   const isOff =
     (has(details, 'off') || (marks.length < 40 && QUIET_OFF.test(marks))) &&
     !HARDLY_OFF.test(marks);
-  if (isOff && !has(details, 'range', 'clock', 'doubt')) {
+  if (
+    isOff &&
+    !has(details, 'range', 'clock', 'doubt') &&
+    !/\d/.test(textOf(only(details, 'unused')))
+  ) {
     return {
       ...noted(`Not working on ${quoted(textOf(days))}: a day off.`),
       off: true,
@@ -104,6 +137,7 @@ function read({ entry, dates }: Outcome, context: Context): Partial<Outcome> {
       `${quoted(snag.text)} leaves it unclear what is worked. Keep only the day and its hours.`,
     );
   }
+  if (hasHours && context.above) context.above.over ??= 'hours';
   return hasHours
     ? shiftsOn(dates, entry, context)
     : noted(whyNoHours(entry, dates, context));

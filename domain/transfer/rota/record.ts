@@ -24,7 +24,14 @@ const isOnlyDay = ({ tokens }: Cell) =>
 
 const showsTime = ({ tokens, text }: Cell) =>
   tokens.some((token) => isTime(token) && !/^ ?\d+[ap]?$/i.test(token.text)) ||
+  has(tokens, 'unused') ||
   (has(tokens, 'day') && /\d/.test(text));
+
+/** An N is a night under Shift, but not under Ward. */
+const isLabel = ({ role, title, text, tokens }: Cell) =>
+  !has(tokens, 'range') &&
+  (/^(shift|duty|(shift )?(type|code)|shift name)$/.test(title) ||
+    (role === 'name' && text.length > 3));
 
 function daysIn(cells: Cell[], dateCells: Cell[]): Token[] {
   const written = dateCells.flatMap(({ tokens }) =>
@@ -115,6 +122,7 @@ export function recordIn(
       CELL_GAP,
       ...part,
     ]),
+    labels: cells.filter(isLabel).map(({ text }) => text),
     week: week && [
       { kind: 'week', text: week.title.replace('w ', 'w/') },
       ...joinDays(week.tokens),

@@ -6,6 +6,7 @@ const LETTER = String.raw`a-z\u00c0-\u1fff\u3040-\ud7a3\ufffd`;
 const MINUTES = String.raw`[ -]?(?:minutes?|mins?|m)\b`;
 const HOURS = String.raw`[ -]?(?:hours?|hrs?|h)`;
 const MEAL = 'lunch|dinner|supper|breakfast|meal';
+const NO_FINISH = String.raw`(?:clos(?:e|ing)|cl?|late|finish|end|tb[acd])\b`;
 const COUNTS = ['one', 'two', 'three', 'four'];
 
 export const isMeal = (text: string) => new RegExp(MEAL, 'i').test(text);
@@ -40,6 +41,11 @@ const TIME_RULES: Rule[] = [
       from: readClock(from),
       to: readClock(to),
     }),
+  ],
+  // "5-close" and "open-3" lack an end, unlike "Start 9 - Finish 5" and "Open - 9-5".
+  [
+    String.raw`${CLOCK}(?:-${NO_FINISH}| ?${UNTIL} ?${NO_FINISH}(?![a-z :(-]{0,9}\d))|open(?:ing)? ?${UNTIL} ?(?!${RANGE})${CLOCK}`,
+    () => ({ kind: 'unused' }),
   ],
   [
     String.raw`(\d) ?[x×](?= ?\d)|[x×] ?(\d)\b|(${COUNTS.join('|')})(?= \d+${MINUTES})`,

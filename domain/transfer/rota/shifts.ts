@@ -4,6 +4,7 @@ import {
   MINUTES_PER_DAY,
   type IsoDate,
 } from '../../calendar';
+import { MAX_BREAKS } from '../../records/schema';
 import type { FoundShift, SkippedItem } from '../reading';
 import { planBreaks } from './breaks';
 import { shareFacts } from './breakWords';
@@ -14,12 +15,16 @@ import type { ClockHabit } from './habits';
 import { readHours } from './hours';
 import { wordsIn } from './phrases';
 import { stintsIn, type Stint } from './stints';
+import { hintIn, type Hint } from './timeOfDay';
 import { has, is, isTime, only, textOf, type Token } from './tokens';
 
-const MAX_RANGES = 24;
+/** Enough for the hours, and each break's kind, time, length and pay. */
+const MAX_FIGURES = 4 * MAX_BREAKS + 1;
 
 export interface Context extends DateContext {
   habit: ClockHabit;
+  /** What a heading says of the hours below it, and whether weeks' headings stand under it. */
+  above?: Hint & { over?: 'weeks' | 'hours' };
 }
 
 /** A plain figure such as 7.5 or 8h, most likely the hours added up. */
@@ -28,12 +33,27 @@ const isTotal = (token: Token) =>
   !(isTime(token) || is(token, 'unused', 'count'));
 
 /** The stints with their hours settled, none overlapping another. */
-function withHours(stints: Stint[], { days }: Entry, { habit }: Context) {
+function withHours(
+  stints: Stint[],
+  { days, labels = [] }: Entry,
+  { habit, above }: Context,
+) {
   const timed: (Stint & { start: number; end: number })[] = [];
   stints.forEach((stint, at) => {
     const after = timed.at(-1)?.end;
+    const { words, lead = 0 } = stint;
+    // An N in a later cell may only mean "no".
+    const beside = [
+      words.slice(0, lead),
+      is(words[lead], 'gap') ? [] : words.slice(lead),
+    ];
+    const own = hintIn(`${textOf(days)} ${textOf(words)}`, [
+      ...beside.map(textOf),
+      ...(after ? [] : labels),
+    ]);
     const { start, end } = readHours(stint.range, {
-      words: `${textOf(days)} ${textOf(stint.words)}`,
+      hint:
+        after || (own && own.part !== above?.part) || own?.sure ? own : above,
       followed: at < stints.length - 1,
       after,
       habit,
@@ -78,8 +98,19 @@ function checkEndDay(
 /** The shifts that an entry's hours make on each of its dates. */
 export function shiftsOn(dates: IsoDate[], entry: Entry, context: Context) {
   const { source, details, days } = entry;
-  if (only(details, 'range').length > MAX_RANGES) {
-    throw new Unreadable('There are too many hours here for one day.');
+  const figures = only(
+    details,
+    'range',
+    'clock',
+    'length',
+    'count',
+    'break',
+    'pay',
+  ).reduce((sum, token) => sum + (is(token, 'count') ? token.count + 1 : 1), 0);
+  if (figures > MAX_FIGURES) {
+    throw new Unreadable(
+      'There are too many hours or breaks here for one day.',
+    );
   }
   const skipped: SkippedItem[][] = [];
   const plans = withHours(stintsIn(details), entry, context).map((stint) => {

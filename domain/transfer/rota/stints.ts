@@ -16,6 +16,8 @@ export interface Stint {
   range: TokenOf<'range'>;
   breaks: WrittenBreak[];
   words: Token[];
+  /** How many of the words stand before the hours. */
+  lead?: number;
   unused: Token[];
 }
 
@@ -59,7 +61,15 @@ function keepWords(tokens: Token[], stint: Stint) {
       isTime(token) ||
       is(token, 'length', 'count', 'unused') ||
       (is(token, 'clock', 'number') && !labels);
-    if (stray) stint.unused.push(token);
+    // "from 5" and "5-?" are hours with one end missing, unlike "at 5 High St".
+    const isHalf =
+      is(token, 'clock') &&
+      !/^ [A-Z]/.test(tokens[at + 1]?.text ?? '') &&
+      (/^ ?(from|at|@|until|'?till?)$/i.test(tokens[at - 1]?.text ?? '') ||
+        /^ ?(onwards?|start)$/i.test(tokens[at + 1]?.text ?? '') ||
+        (!labels && is(tokens[at + 1], 'to')));
+    if (isHalf) stint.unused.push({ kind: 'unused', text: token.text });
+    else if (stray) stint.unused.push(token);
     else if (!is(token, 'aside')) stint.words.push(token);
   });
 }
@@ -124,6 +134,7 @@ export function stintsIn(tokens: Token[]): Stint[] {
       const sameClause = current && clause.includes(current.range);
       early.splice(0).forEach((each) => describe(each, stint));
       describe(rest, sameClause ? current : stint);
+      stint.lead = stint.words.length;
       stints.push(stint);
       rest = [];
       inBreaks = false;

@@ -26,7 +26,7 @@ type Plain =
   | 'number'
   | 'word'
   | 'name' // a whole cell that names the shift
-  | 'unused'; // a whole cell that has no use
+  | 'unused'; // 5-close, or a whole cell that has no use
 
 export type Meaning =
   | { kind: 'day'; day: DayRef }
