@@ -10,16 +10,18 @@ import { FONT_FILES } from '@/components/common/type';
 import { Announcer } from '@/components/today/Announcer';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { themedStyles, ThemeProvider } from '@/contexts/ThemeContext';
+import { useAfterFirstDraw } from '@/hooks/useAfterFirstDraw';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Services } from '@/services/interfaces';
 import { startApp } from '@/store/start';
+import { Launch } from './Launch';
 import { Navigation, showToday } from './Navigation';
 
 /** Starts the app on the services that an entry point hands in, and gives its root component. */
 export function createApp(services: Services) {
   const { store, ticker, onTodayRequested } = startApp(services);
   const context = { ...services, ticker };
-  onTodayRequested(showToday);
+  onTodayRequested((closePages) => showToday(closePages));
   void preventAutoHideAsync();
 
   return function App() {
@@ -49,17 +51,17 @@ function Shell() {
       <StatusBar />
       {ready && (
         <ErrorBoundary FallbackComponent={CrashView}>
-          {phase === 'ready' ? (
-            <Navigation />
-          ) : (
-            <StorageTrouble phase={phase} />
-          )}
+          {phase === 'ready' ? <Screens /> : <StorageTrouble phase={phase} />}
           <Announcer />
         </ErrorBoundary>
       )}
     </View>
   );
 }
+
+// A phone has its splash screen for this moment.
+const Screens = () =>
+  useAfterFirstDraw() || Platform.OS !== 'web' ? <Navigation /> : <Launch />;
 
 const useStyles = themedStyles((colors) => ({
   shell: { flex: 1, backgroundColor: colors.page },

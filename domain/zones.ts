@@ -19,8 +19,24 @@ export interface Moment {
 
 export const isZone = (zone: string) => IANAZone.create(zone).isValid;
 
-const offsetAt = (instant: Instant, zone: string) =>
+const lookUp = (instant: Instant, zone: string) =>
   IANAZone.create(zone).offset(instant) * MINUTE;
+
+// A look-up formats a whole date, and nearly every day has one offset throughout.
+const midnightOffsets = new Map<string, number>();
+
+function offsetOfDay(day: number, zone: string) {
+  const key = `${zone} ${day}`;
+  const offset = midnightOffsets.get(key) ?? lookUp(day * DAY, zone);
+  midnightOffsets.set(key, offset);
+  return offset;
+}
+
+function offsetAt(instant: Instant, zone: string) {
+  const day = Math.floor(instant / DAY);
+  const offset = offsetOfDay(day, zone);
+  return offset === offsetOfDay(day + 1, zone) ? offset : lookUp(instant, zone);
+}
 
 /**
  * The instant when clocks in `zone` show `minutes` past the midnight of `date`.

@@ -16,6 +16,7 @@ export interface Folder {
 }
 
 /** iCloud lists a file that is not downloaded as `.NAME.icloud`. */
-export const namesBehindPlaceholders = (names: string[]) => [
-  ...new Set(names.map((name) => name.replace(/^\.(.+)\.icloud$/, '$1'))),
-];
+export const namesBehindPlaceholders = (names: string[]) =>
+  names.some((name) => name.endsWith('.icloud'))
+    ? [...new Set(names.map((name) => name.replace(/^\.(.+)\.icloud$/, '$1')))]
+    : names;

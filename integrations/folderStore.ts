@@ -8,13 +8,8 @@ import {
   type SyncStore,
 } from '@/services/interfaces/sync';
 import type { Folder } from './folder';
-import {
-  bestFirst,
-  fileNameFor,
-  holdsItsVersion,
-  parseFileName,
-  type VersionFile,
-} from './versionFiles';
+import { createSurvey } from './survey';
+import { fileNameFor, holdsItsVersion, type VersionFile } from './versionFiles';
 
 /** A first sync of years of shifts comes in parts, each within a pull's time limit. */
 const READS_PER_PULL = 100;
@@ -26,55 +21,54 @@ const failAs = (fault: SyncFault) => (error: unknown) => {
   throw error instanceof SyncError ? error : new SyncError(fault, error);
 };
 
+/** Where a cursor stands. */
+interface Progress {
+  cursor: string;
+  /** The tags that it lists. */
+  seen: Set<string>;
+  /** The records that have a file to read, or one to remove in time. */
+  unsettled: Set<string>;
+}
+
 /** A `SyncStore` on a folder with no locks: each version is a file that never changes. */
 export function createFolderStore(
   folder: Folder,
   { now, newId }: Pick<Device, 'now' | 'newId'>,
 ): SyncStore {
-  const known = new Map<string, VersionFile | undefined>();
-  /** Each record's files, best first. */
-  const records = new Map<string, VersionFile[]>();
+  let last: Progress | undefined;
+  const { records, inventory, update } = createSurvey((file, present) => {
+    last?.unsettled.add(file.ref);
+    if (!present) last?.seen.delete(file.tag);
+  });
+  let pulls = 0;
 
-  function refile(file: VersionFile | undefined, present: boolean) {
-    if (!file) return;
-    const files = records.get(file.ref)?.filter((old) => old !== file) ?? [];
-    if (present) files.push(file);
-    if (files.length > 0) records.set(file.ref, files.sort(bestFirst));
-    else records.delete(file.ref);
-  }
-
-  async function survey() {
-    const names = await folder.list().catch(failAs('unreadable'));
-    for (const name of names) {
-      if (known.has(name)) continue;
-      known.set(name, parseFileName(name));
-      refile(known.get(name), true);
-    }
-    if (known.size === names.length) return;
-    const listed = new Set(names);
-    for (const [name, file] of known) {
-      if (listed.has(name)) continue;
-      known.delete(name);
-      refile(file, false);
-    }
+  function progressAt(cursor: string): Progress {
+    const listed = new Set(cursor.split(' '));
+    const tags = [...records.values()].flat().map(({ tag }) => tag);
+    const seen = new Set(tags.filter((tag) => listed.has(tag)));
+    return { cursor, seen, unsettled: new Set(records.keys()) };
   }
 
   /** The files of one record that have had their day, given that the best is whole. */
   function spent(files: VersionFile[]) {
     const best = files[0]!;
-    if (files.length === 1 && !best.deleted) return [];
+
     const age = now() - best.writtenAt;
     if (files.length > 1) return age > SUPERSEDED_LIFE ? files.slice(1) : [];
     return age > TOMBSTONE_LIFE && tombstoneExpires(best) ? files : [];
   }
 
   async function pull(since = '') {
-    await survey();
-    const inventory = new Map<string, number>();
-    records.forEach((files, ref) => inventory.set(ref, files[0]!.updatedAt));
+    update(await folder.list().catch(failAs('unreadable')));
+    const { seen, unsettled } =
+      last?.cursor === since ? last : progressAt(since);
+    // A pull that was given up on may still be running. It must not move this one's cursor.
+    last = undefined;
+    const turn = ++pulls;
+    const groups = [...unsettled]
+      .map((ref) => records.get(ref))
+      .filter((files) => files !== undefined);
     const deadline = now() + TIME_FOR_READS;
-    const groups = [...records.values()];
-    const seen = new Set(since.split(' '));
     const found: unknown[] = [];
     const damaged: unknown[] = [];
     let pending = 0;
@@ -107,20 +101,22 @@ export function createFolderStore(
       }
     }
 
-    const tags: string[] = [];
-    const removals: VersionFile[] = [];
-    for (const files of groups) {
-      const best = files.find(({ tag }) => seen.has(tag));
-      if (best) tags.push(best.tag);
-      if (best === files[0]) removals.push(...spent(files));
-    }
+    const removals = groups
+      .filter((files) => seen.has(files[0]!.tag))
+      .flatMap(spent);
     await Promise.allSettled(removals.map(({ name }) => folder.remove(name)));
-    return {
-      records: [...found, ...damaged],
-      cursor: found.length > 0 ? tags.join(' ') : since,
-      inventory,
-      pending,
-    };
+
+    const cursor = found.length > 0 ? [...seen].join(' ') : since;
+    const open = groups.filter(
+      ([best, older]) => older || best!.deleted || !seen.has(best!.tag),
+    );
+    if (turn === pulls)
+      last = {
+        cursor,
+        seen,
+        unsettled: new Set(open.map((files) => files[0]!.ref)),
+      };
+    return { records: [...found, ...damaged], cursor, inventory, pending };
   }
 
   return {

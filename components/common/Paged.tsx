@@ -1,5 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { useAfterFirstDraw } from '@/hooks/useAfterFirstDraw';
 import { Button } from './Button';
+
+const SCREENFUL = 12;
 
 interface Props<Item> {
   items: Item[];
@@ -10,9 +13,10 @@ interface Props<Item> {
 /** Draws a long list `size` items at a time. */
 export function Paged<Item>({ items, size, children }: Props<Item>) {
   const [shown, setShown] = useState(size);
+  const drawn = useAfterFirstDraw();
   return (
     <>
-      {items.slice(0, shown).map(children)}
+      {items.slice(0, drawn ? shown : SCREENFUL).map(children)}
       {items.length > shown && (
         <Button
           kind="plain"

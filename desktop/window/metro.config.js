@@ -1,7 +1,1 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-
-module.exports = {
-  ...getDefaultConfig(__dirname),
-  watchFolders: [path.resolve(__dirname, '../..')],
-};
+module.exports = require('../../metro.shared')(__dirname);

@@ -6,7 +6,7 @@ import { entriesOf, type Outlook } from './entries';
 import { faceOf, NEAR, type Face } from './face';
 
 /** iOS ends a Live Activity this long after it starts, and may leave it on show. */
-export const ACTIVITY_LIFE = 8 * HOUR;
+const ACTIVITY_LIFE = 8 * HOUR;
 
 const WIDGET_ROWS = 3;
 const ACTIVITY_TILES = 6;

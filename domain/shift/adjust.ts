@@ -9,7 +9,7 @@ import { BREAK_NAMES } from './plan';
 import { statusAt, type TimedBreak, type Timeline } from './timeline';
 
 export const POSTPONE_STEP = 5 * MINUTE;
-export const STAY_STEP = 15 * MINUTE;
+const STAY_STEP = 15 * MINUTE;
 /** How long after the finish one can still say that one stayed. */
 export const STAY_GRACE = HOUR;
 

@@ -11,7 +11,7 @@ import {
 import { Refusal } from '../refusal';
 
 const BACKUP_FORMAT = 1;
-export const MAX_BACKUP_RECORDS = 30_000;
+export const MAX_BACKUP_RECORDS = 25_000;
 
 const HeadSchema = v.object({
   app: v.literal('kettletime'),

@@ -1,6 +1,6 @@
 import { PALETTES } from '@/domain/palette';
 
-export const BLUE = PALETTES.light.accent.fill;
+const BLUE = PALETTES.light.accent.fill;
 export const WHITE = PALETTES.light.onAccent;
 
 // Each kettle is a mask on a 100-unit square: white is drawn and black is cut out.

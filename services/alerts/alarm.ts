@@ -12,7 +12,9 @@ export function createAlarm(ring: (alert: PendingAlert) => void) {
     due.filter((alert) => !isTooLate(alert, now)).forEach(ring);
   }
 
-  return { ringDue, pending: () => pending,
+  return {
+    ringDue,
+    pending: () => pending,
     nextAt: (): Instant | undefined => pending[0]?.at,
     /** Takes `alerts` soonest first. One that came due a moment ago still rings, once. */
     replace(alerts: PendingAlert[], now: Instant) {

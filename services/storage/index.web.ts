@@ -3,6 +3,8 @@ import type { KeyValueStore } from '../interfaces/storage';
 
 export const storage: KeyValueStore = {
   ...AsyncStorage,
+  // One call, where the library makes one for each key.
+  getAllKeys: async () => Object.keys(localStorage),
   watch(onChange) {
     window.addEventListener('storage', ({ key }) => onChange(key ?? undefined));
     // A page restored by Back heard nothing while it was away.

@@ -40,6 +40,7 @@ const withMonths =
     ];
     const dates = new Set([
       ...reading.shifts.map(({ date }) => date),
+      ...(reading.daysOff ?? []),
       ...ids
         .map((id) => ({ kind: 'shift', id }))
         .flatMap((s) => ledger.entry(refOf(s))?.date ?? repeatDateOf(s) ?? []),
@@ -57,7 +58,7 @@ const withMonths =
 export const readPastedRota =
   (text: string): Thunk<Promise<Found>> =>
   async (dispatch, getState) => {
-    const { readRota } = await import('@/domain/transfer/rota');
+    const { readRota } = await import('@/domain/transfer/tables');
     const today = todayAt(dispatch(readClock()));
     return dispatch(
       withMonths(readRota(text, today, selectLocale(getState()))),
@@ -122,7 +123,7 @@ export const exportCalendar =
 export const exportHours =
   (timelines: Timeline[], { from, to }: DateRange): Thunk<Promise<void>> =>
   async (_dispatch, _getState, { services: { files } }) => {
-    const { hoursCsv } = await import('@/domain/transfer/hoursCsv');
+    const { hoursCsv } = await import('@/domain/transfer/tables');
     const name = `kettletime-hours-${from}-to-${to}.csv`;
     await files.share(name, 'text/csv', hoursCsv(timelines));
   };

@@ -71,8 +71,8 @@ test.each([
   ['newer Kettletime', () => backup.replace('"format":1', '"format":2')],
   ['too large', () => ' '.repeat(20_000_001)],
   [
-    '30,000 records at most',
-    () => backup.replace('"records":[', `"records":[${'0,'.repeat(30_000)}`),
+    '25,000 records at most',
+    () => backup.replace('"records":[', `"records":[${'0,'.repeat(25_000)}`),
   ],
 ])('a bad file is refused: %s', async (message, make) => {
   await expect(restore(phone, make())).rejects.toThrow(message);
