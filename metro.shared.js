@@ -4,6 +4,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 module.exports = (folder) => {
   const config = getDefaultConfig(folder);
   config.watchFolders = [__dirname];
+  config.resolver.assetExts.push('woff2');
   config.transformer.getTransformOptions = async (_entries, { platform }) => ({
     transform: {
       experimentalImportSupport: true,

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useAfterFirstDraw } from '@/hooks/useAfterFirstDraw';
 import { useLayout } from '@/hooks/useLayout';
 import { scaled } from './type';
 
@@ -47,7 +46,6 @@ export function Columns({
   second: ReactNode;
 }) {
   const { wide } = useLayout();
-  const drawn = useAfterFirstDraw();
   const column = wide && styles.column;
   return (
     <Stack gap={wide ? 20 : 16} style={wide && styles.columns}>
@@ -55,7 +53,7 @@ export function Columns({
         {first}
       </Stack>
       <Stack gap={16} style={column}>
-        {drawn && second}
+        {second}
       </Stack>
     </Stack>
   );

@@ -1,15 +1,13 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { FontDisplay } from 'expo-font';
 import { PixelRatio, Platform } from 'react-native';
+import { bold, regular, semiBold } from './fontFiles';
 
 const WEB = Platform.OS === 'web';
 
 export const FONT_FILES = {
-  'Inter-Regular': { uri: Inter_400Regular, display: FontDisplay.SWAP },
-  'Inter-SemiBold': { uri: Inter_600SemiBold, display: FontDisplay.SWAP },
-  'Inter-Bold': { uri: Inter_700Bold, display: FontDisplay.SWAP },
+  'Inter-Regular': { uri: regular, display: FontDisplay.SWAP },
+  'Inter-SemiBold': { uri: semiBold, display: FontDisplay.SWAP },
+  'Inter-Bold': { uri: bold, display: FontDisplay.SWAP },
 };
 
 // A browser's text size setting reaches only what is measured in rem.
