@@ -15,7 +15,7 @@ interface StorageStatus {
 interface AlertStatus {
   access?: AlertAccess;
   failed: boolean;
-  /** The spec's `alertsScheduled`: by shift ID, the version whose alerts are all set here. */
+  /** By shift ID, the version whose alerts are all set here. */
   scheduled: Record<string, Instant>;
   /** The shifts that have a reminder at their start. */
   reminded: string[];

@@ -64,11 +64,15 @@ test('Undo brings a skipped break’s alerts back', async ({ open }) => {
   expect(await app.rung()).toEqual(['12:00 start', '12:02 end']);
 });
 
-test('a move that can’t fit is refused with the reason', async ({ open }) => {
+test('a move that can’t fit is refused with the reason, until one stays later', async ({
+  open,
+}) => {
   const app = await open('2027-01-12 16:00');
   await app.plan({ breaks: [{ at: '16:30' }] });
   await app.tap('postpone-break');
   await app.shows({ notice: /past your 17:00 finish/, countdown: '30:00' });
+  await app.tap('stay-later', 'postpone-break', 'edit-shift');
+  await app.shows({ countdown: '35:00', 'actual-finish-note': /17:15/ });
 });
 
 test('a past shift can be corrected, and Hours and its CSV follow', async ({

@@ -9,7 +9,7 @@ import { SyncError } from '@/services/interfaces/sync';
 
 const copy = (value) => JSON.parse(JSON.stringify(value));
 
-/** The spec's stand-in for iCloud: a list in memory. `connect` gives one device's `SyncStore`. */
+/** A stand-in for iCloud: a list in memory. `connect` gives one device's `SyncStore`. */
 export function createMemoryCloud(now = () => 0) {
   let count = 0;
   const hints = new Set();
