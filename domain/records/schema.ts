@@ -123,6 +123,7 @@ const SCHEMAS = {
         /** A date that is day 1 of the cycle. */
         anchor: isoDate,
         zone,
+        madeAt: instant,
         plans: v.array(v.looseObject({ ...plan, name, templateId: token })),
         /** An index into `plans` for each day, null for a day off. Empty once stopped. */
         cycle: v.pipe(

@@ -71,6 +71,7 @@ export function followPattern(
   const era = {
     anchor,
     zone: moment.zone,
+    madeAt: moment.now,
     plans: templates.map((template) => planOf(template, newId)),
     cycle: days.map((day) => day && templates.indexOf(day)),
   };
@@ -87,10 +88,14 @@ export function rotationId({ anchor, days }: Pattern) {
 }
 
 /** The repeat with no shifts on `from` or later. */
-export function stopFrom(repeat: Repeat, from: IsoDate): Repeat {
+export function stopFrom(
+  repeat: Repeat,
+  from: IsoDate,
+  { now }: Moment,
+): Repeat {
   const last = repeat.eras.at(-1);
   return last
-    ? withEra(repeat, { ...last, from, plans: [], cycle: [] })
+    ? withEra(repeat, { ...last, from, madeAt: now, plans: [], cycle: [] })
     : repeat;
 }
 
@@ -99,7 +104,7 @@ export function replanFrom(
   repeat: Repeat,
   from: IsoDate,
   plan: Partial<NamedPlan> & { templateId: string },
-  zone: string,
+  { now, zone }: Moment,
 ): Repeat {
   const current = eraOn(repeat, from);
   const coming = [
@@ -108,6 +113,7 @@ export function replanFrom(
   ].map((era) => ({
     ...era,
     zone,
+    madeAt: now,
     plans: era.plans.map((old) =>
       old.templateId === plan.templateId ? { ...old, ...plan } : old,
     ),

@@ -45,7 +45,7 @@ export function stoppingRecords(
     .filter(({ repeatId }) => repeatId === repeat.id)
     .filter((shift) => timelineOf(shift, moment).start > moment.now)
     .map((shift) => reversalOf(shift, moment.now));
-  return { from, records: [stopFrom(repeat, from), ...changedDays] };
+  return { from, records: [stopFrom(repeat, from, moment), ...changedDays] };
 }
 
 export const startRotation =
@@ -95,7 +95,7 @@ export const saveFromDayOn =
     requireNoOverlap(state, draft);
     const plan = { ...copyPlan(draft, device.newId), name, templateId };
     const { records, note } = fitRepeats(state, [
-      replanFrom(repeat, date, plan, moment.zone),
+      replanFrom(repeat, date, plan, moment),
     ]);
     const rejoin = reversalOf(draft, moment.now);
     const day = formatDate(date, 'short', selectLocale(state));

@@ -62,7 +62,7 @@ function followTemplate(
     .map((repeat) => (repeat.id === id ? { ...repeat, name } : repeat))
     .map((repeat) =>
       changeFromNow(repeat, moment, (from) =>
-        replanFrom(repeat, from, plan, moment.zone),
+        replanFrom(repeat, from, plan, moment),
       ),
     );
   if (starts) {

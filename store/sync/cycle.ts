@@ -7,6 +7,7 @@ import { localChanged } from '../slices/local';
 import { syncReported } from '../slices/status';
 import { findAbsent } from './absence';
 import { joinFirstSettings } from './firstSettings';
+import { keepRepeatHistory } from './repeatHistory';
 
 /** A long queue goes up over several cycles, so that a new edit never waits behind history. */
 const UPLOADS_PER_CYCLE = 100;
@@ -72,6 +73,7 @@ export async function runCycle(context: Context, store: SyncStore) {
     behind.map(({ ref }) => ref),
     () => 'changed',
   );
+  keepRepeatHistory(context, valid);
   await ledger.receive(valid);
   await persist(context);
   // The cursor moves only past what is on the disk, and not if it was reset meanwhile.

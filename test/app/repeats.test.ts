@@ -189,6 +189,34 @@ describe('a weekly template', () => {
     expect(await schedule()).toEqual(AS_MADE);
   });
 
+  test('an edit from a device that was long offline leaves the days worked since', async () => {
+    const tablet = await world.device({ synced: true, platform: 'tablet' });
+    tablet.link.offline = true;
+    await world.jumpTo('2027-01-13 08:00');
+    await phone.do(saveTemplate({ ...DAYS, startMinutes: 420 }, true));
+    await world.jumpTo('2027-01-20 08:00');
+    await tablet.do(saveTemplate({ ...DAYS, startMinutes: 600 }, true));
+    tablet.link.offline = false;
+    await tablet.foreground();
+    for (const device of [phone, tablet]) {
+      expect(await schedule(device)).toEqual([
+        '12 09:00',
+        '14 07:00',
+        '17 07:00',
+        '19 07:00',
+        '21 10:00',
+      ]);
+    }
+  });
+
+  test('an edit that is undone is undone on the other device too', async () => {
+    const tablet = await world.device({ synced: true, platform: 'tablet' });
+    await world.jumpTo('2027-01-13 08:00');
+    await phone.do(saveTemplate({ ...DAYS, startMinutes: 420 }, true));
+    await phone.do(undoLast());
+    expect(await schedule(tablet)).toEqual(AS_MADE);
+  });
+
   test('moving today’s break leaves the template and the other days alone', async () => {
     const [template] = phone.stored('template');
     await world.jumpTo('2027-01-12 11:00');

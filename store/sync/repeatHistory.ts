@@ -1,0 +1,23 @@
+import { isLive, type AnyRecord } from '@/domain/records/schema';
+import { compareVersions, versionOf } from '@/domain/records/versions';
+import { withPastOf } from '@/domain/repeats/history';
+import type { Context } from '..';
+import { findRepeat } from '../selectors/records';
+
+/** An edit from a device that was long offline wins the days to come, but not those worked since. */
+export function keepRepeatHistory(
+  { getState, ledger }: Context,
+  pulled: AnyRecord[],
+) {
+  const joined = pulled
+    .filter((record) => isLive(record, 'repeat'))
+    .flatMap((theirs) => {
+      const ours = findRepeat(getState(), theirs.id);
+      if (!ours) return [];
+      const weWin = compareVersions(versionOf(ours), versionOf(theirs)) > 0;
+      return (
+        (weWin ? withPastOf(ours, theirs) : withPastOf(theirs, ours)) ?? []
+      );
+    });
+  ledger.edit(joined);
+}
