@@ -55,7 +55,8 @@ export function createFolderStore(
 
     const age = now() - best.writtenAt;
     if (files.length > 1) return age > SUPERSEDED_LIFE ? files.slice(1) : [];
-    return age > TOMBSTONE_LIFE && tombstoneExpires(best) ? files : [];
+    const expires = best.deleted && tombstoneExpires(best);
+    return expires && age > TOMBSTONE_LIFE ? files : [];
   }
 
   async function pull(since = '') {

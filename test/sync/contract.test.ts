@@ -63,6 +63,16 @@ describe.each([
     expect((await b.pull()).records).toEqual([winner]);
   });
 
+  test('keeps a live record for good, through restarts and years', async () => {
+    const records = [version(2), version(1, { id: 'untouched' })];
+    await a.push([version(1), ...records]);
+    for (let year = 0; year < 3; year++) {
+      now += 365 * DAY;
+      await a.pull((await cloud.connect().pull()).cursor);
+    }
+    expect((await b.pull()).records).toEqual(records);
+  });
+
   test('keeps a tombstone for 30 days from its upload, and a repeat day’s for good', async () => {
     const tombstones = [version(2), version(1, { id: 'r_2027-01-12' })].map(
       (shift) => tombstoneFor(shift, now - 40 * DAY),

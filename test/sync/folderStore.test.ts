@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import * as fc from 'fast-check';
 import { DAY, HOUR } from '@/domain/calendar';
 import { fileNameFor } from '@/integrations/versionFiles';
+import { deleteShift } from '@/store/actions/shifts';
 import { aShift, at } from '../support/builders';
 import { createFileCloud, storeHolding } from '../support/folders';
 import { mutationsOf } from '../support/mutations';
@@ -156,4 +157,20 @@ test('a slow folder gives what it has read in time, and the rest later', async (
   const first = await store.pull();
   expect([first.records.length, first.pending]).toEqual([2, 1]);
   expect((await store.pull(first.cursor)).records).toHaveLength(1);
+});
+
+test('months on, a phone is asked nothing and a new device gets all that was not deleted', async () => {
+  const world = createWorld();
+  const link = storeHolding(world, []);
+  const phone = await world.device({ link });
+  const kept = await phone.save();
+  await phone.do(deleteShift(await phone.save({ date: '2027-01-13' })));
+  for (let month = 0; month < 4; month++) {
+    world.now += 31 * DAY;
+    await link.pull();
+    await phone.start();
+    expect(phone.state().status.sync.question).toBeUndefined();
+  }
+  const tablet = await world.device({ link, platform: 'tablet' });
+  expect(tablet.stored()).toEqual([kept]);
 });
