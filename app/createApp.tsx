@@ -21,6 +21,7 @@ import { Navigation, showToday } from './Navigation';
 export function createApp(services: Services) {
   const { store, ticker, onTodayRequested } = startApp(services);
   const context = { ...services, ticker };
+  // Passing `showToday` itself would load navigation before the first draw.
   onTodayRequested((closePages) => showToday(closePages));
   void preventAutoHideAsync();
 

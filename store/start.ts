@@ -105,5 +105,3 @@ export function startApp(services: Services) {
       }),
   };
 }
-
-export type Runtime = ReturnType<typeof startApp>;

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { Break } from '@/domain/records/schema';
-import { BREAK_LOOK } from './breakLook';
+import { BREAK_ICONS } from './breakLook';
 import { IconTile } from './Icon';
 import { Fill, Inline } from './Layout';
 import { Pill } from './Pill';
@@ -15,7 +15,7 @@ interface Props {
 /** The inside of a row that stands for a break. */
 export const BreakLine = ({ item, times, detail }: Props) => (
   <>
-    <IconTile tone={item.type} name={BREAK_LOOK[item.type].icon} />
+    <IconTile tone={item.type} name={BREAK_ICONS[item.type]} />
     <Fill gap={0}>
       <Text variant="strong">{times}</Text>
       <Inline wrap gap={4} style={styles.foot}>

@@ -1,12 +1,10 @@
-import type { Tone } from '@/domain/palette';
 import type { Break } from '@/domain/records/schema';
 import type { IconName } from './Icon';
 
-export const BREAK_LOOK: Record<Break['type'], { icon: IconName; tone: Tone }> =
-  {
-    comfort: { icon: 'coffee', tone: 'comfort' },
-    meal: { icon: 'cutlery', tone: 'meal' },
-  };
+export const BREAK_ICONS: Record<Break['type'], IconName> = {
+  comfort: 'coffee',
+  meal: 'cutlery',
+};
 
 export const breakTypeOptions = (testID: string) =>
   [

@@ -9,7 +9,7 @@ import type { Timeline } from '@/domain/shift/timeline';
 import { useAppSelector, useLocale } from '@/hooks/useStore';
 import { selectToday } from '@/store/selectors/records';
 import { LAST_STRETCH } from '@/store/selectors/today';
-import { BREAK_LOOK } from '../common/breakLook';
+import { BREAK_ICONS } from '../common/breakLook';
 import { Card } from '../common/Card';
 import type { IconName } from '../common/Icon';
 import { Inline } from '../common/Layout';
@@ -38,7 +38,8 @@ function stateOf(
     case 'break':
       return {
         label: `On a ${BREAK_NAMES[phase.current.type].toLowerCase()}`,
-        ...BREAK_LOOK[phase.current.type],
+        tone: phase.current.type,
+        icon: BREAK_ICONS[phase.current.type],
       };
     case 'finished':
       return { label: 'Finished', tone: 'comfort', icon: 'check' };

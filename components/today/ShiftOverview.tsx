@@ -2,9 +2,9 @@ import { formatDay, formatSpan } from '@/domain/format';
 import { describeClockChange } from '@/domain/shift/describe';
 import { statusAt } from '@/domain/shift/timeline';
 import { useRoutes } from '@/hooks/useRoutes';
-import { useAppDispatch, useAppSelector, useLocale } from '@/hooks/useStore';
-import { changeSettings } from '@/store/actions/settings';
-import { selectSettings, selectToday } from '@/store/selectors/records';
+import { useSettings } from '@/hooks/useSettings';
+import { useAppSelector, useLocale } from '@/hooks/useStore';
+import { selectToday } from '@/store/selectors/records';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -22,10 +22,9 @@ const VIEWS = [
 
 export function ShiftOverview({ timeline, now }: ShiftProps) {
   const routes = useRoutes();
-  const dispatch = useAppDispatch();
   const locale = useLocale();
   const today = useAppSelector(selectToday);
-  const view = useAppSelector((state) => selectSettings(state).viewMode);
+  const [{ viewMode: view }, change] = useSettings();
   const { shift, zone } = timeline;
   const clockChange = describeClockChange(timeline);
 
@@ -71,7 +70,7 @@ export function ShiftOverview({ timeline, now }: ShiftProps) {
         label="View"
         value={view}
         options={VIEWS}
-        onChange={(viewMode) => dispatch(changeSettings({ viewMode }))}
+        onChange={(viewMode) => change({ viewMode })}
       />
     </Card>
   );

@@ -1,4 +1,4 @@
-import { MINUTE, type Instant } from '../calendar';
+import { MINUTE, MINUTES_PER_DAY, type Instant } from '../calendar';
 import { formatShortDuration } from '../format';
 import { todayAt, wallClock, type Moment } from '../zones';
 import { BREAK_NAMES } from './plan';
@@ -84,10 +84,10 @@ export function shortCountdown(timelines: Timeline[], moment: Moment) {
   const phase = timeline && phaseAt(timeline, moment.now);
   if (!phase || phase.kind === 'finished') return undefined;
   const minutes = Math.ceil((phase.until - moment.now) / MINUTE);
-  const days = Math.floor(minutes / 1440);
+  const days = Math.floor(minutes / MINUTES_PER_DAY);
   const [shown, least] =
     days >= 2
-      ? [`${days}d`, days * 1440]
+      ? [`${days}d`, days * MINUTES_PER_DAY]
       : [formatShortDuration(minutes), minutes];
   return {
     text: `${countdownLead(phase)} ${shown}`,

@@ -34,7 +34,6 @@ export function receivePushes(context: Context, push: PushService) {
   });
   const register = () => push.register(getState().local.deviceId).catch(ignore);
   listen({ actionCreator: foregrounded, effect: register });
-  void register();
 }
 
 /** Another device pushes a shift saved just before an alert, and each later edit of it. */

@@ -1,5 +1,4 @@
 import { isLive, type AnyRecord } from '@/domain/records/schema';
-import { compareVersions, versionOf } from '@/domain/records/versions';
 import { withPastOf } from '@/domain/repeats/history';
 import type { Context } from '..';
 import { findRepeat } from '../selectors/records';
@@ -14,10 +13,10 @@ export function keepRepeatHistory(
     .flatMap((theirs) => {
       const ours = findRepeat(getState(), theirs.id);
       if (!ours) return [];
-      const weWin = compareVersions(versionOf(ours), versionOf(theirs)) > 0;
-      return (
-        (weWin ? withPastOf(ours, theirs) : withPastOf(theirs, ours)) ?? []
-      );
+      const [winner, loser] = ledger.isNewer(theirs)
+        ? [theirs, ours]
+        : [ours, theirs];
+      return withPastOf(winner, loser) ?? [];
     });
   ledger.edit(joined);
 }
